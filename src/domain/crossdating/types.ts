@@ -17,6 +17,9 @@ export type ReferenceMaster = Pick<
   | 'siteCodes'
 >;
 
+/** The yearly values of a master, or of any series with known years. */
+export type MasterSeries = { firstYear: number; indices: ArrayLike<number> };
+
 /** One position of a sample on one master. */
 export type Candidate = {
   endYear: number;
@@ -26,6 +29,27 @@ export type Candidate = {
   t: number;
   /** Sign agreement (Gleichläufigkeit), 0 to 100. */
   glk: number;
+};
+
+export type PositionStatistics = Candidate & {
+  pairCount: number;
+  tHollstein: number;
+  /** One-sided p-value of the sign agreement. */
+  glkP: number;
+};
+
+/** One segment of a placed sample, tested on its own against the master. */
+export type SegmentCorrelation = {
+  firstYear: number;
+  lastYear: number;
+  r: number;
+  /** The r that an unrelated segment exceeds with a probability of 1%. */
+  criticalR: number;
+  /** Years by which the segment must move to correlate best; negative is earlier. */
+  bestShift: number;
+  bestR: number;
+  /** COFECHA's flags: "belowCritical" is its A and "betterShift" its B. */
+  flag: 'belowCritical' | 'betterShift' | null;
 };
 
 export type MatchFlag = 'strong' | 'weak';
@@ -81,6 +105,23 @@ export type CrossDatingResult = {
   estimate: DateEstimate;
   /** The best supporting masters, strongest first, 25 at most. */
   matches: MasterMatch[];
+};
+
+/** One value for each consecutive end year. */
+export type YearlyEvidence = {
+  firstEndYear: number;
+  /** Natural logarithm of the likelihood ratio; -Infinity where no master overlaps the sample. */
+  logRatios: Float64Array;
+};
+
+/** A date estimate with the numbers behind it. */
+export type ScoredEstimate = {
+  estimate: DateEstimate;
+  /** Log odds of the best year against all other years and "not in the library". */
+  score: number;
+  evidence: YearlyEvidence;
+  /** Every master that overlaps the best year, strongest support first, then the others. */
+  rankedMasterIds: string[];
 };
 
 export type Progress = { completedCount: number; totalCount: number; masterId: string | null };

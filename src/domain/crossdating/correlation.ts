@@ -1,0 +1,51 @@
+'worklet';
+
+import type { Overlap } from './overlap';
+
+/** A smaller sum of squared deviations is rounding error: the series is constant. */
+export const MIN_SQUARED_DEVIATION = 1e-9;
+
+/** Keeps t finite for identical series, as dplPy does. */
+const MAX_CORRELATION = 0.999999;
+
+export function capCorrelation(r: number): number {
+  return Math.max(-MAX_CORRELATION, Math.min(MAX_CORRELATION, r));
+}
+
+/** Pearson's r over the overlap, or null when either series is constant there. */
+export function computeCorrelation(
+  sample: Float64Array,
+  master: Float64Array,
+  overlap: Overlap,
+): number | null {
+  const { sampleStart, masterStart, yearCount } = overlap;
+  // Subtracting the first pair keeps the one-pass sums accurate for nearly constant series.
+  const sampleOrigin = sample[sampleStart]!;
+  const masterOrigin = master[masterStart]!;
+  let sampleSum = 0;
+  let masterSum = 0;
+  let sampleSquares = 0;
+  let masterSquares = 0;
+  let products = 0;
+  for (let index = 0; index < yearCount; index++) {
+    const x = sample[sampleStart + index]! - sampleOrigin;
+    const y = master[masterStart + index]! - masterOrigin;
+    sampleSum += x;
+    masterSum += y;
+    sampleSquares += x * x;
+    masterSquares += y * y;
+    products += x * y;
+  }
+  const sampleDeviation = sampleSquares - (sampleSum * sampleSum) / yearCount;
+  const masterDeviation = masterSquares - (masterSum * masterSum) / yearCount;
+  if (sampleDeviation < MIN_SQUARED_DEVIATION || masterDeviation < MIN_SQUARED_DEVIATION) {
+    return null;
+  }
+  const covariance = products - (sampleSum * masterSum) / yearCount;
+  return capCorrelation(covariance / Math.sqrt(sampleDeviation * masterDeviation));
+}
+
+/** Student's t of a correlation, signed. */
+export function computeTValue(r: number, pairCount: number): number {
+  return r * Math.sqrt((pairCount - 2) / (1 - r * r));
+}
