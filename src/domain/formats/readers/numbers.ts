@@ -1,0 +1,34 @@
+const SPACE = 0x20;
+const MINUS = 0x2d;
+const DIGIT_ZERO = 0x30;
+
+/**
+ * Returns the right-aligned integer in the columns from startIndex to endIndex (exclusive), or null.
+ * It reads character codes because it runs for every ring, on an engine without a JIT.
+ */
+export function parseIntegerField(
+  text: string,
+  startIndex: number,
+  endIndex: number,
+): number | null {
+  if (endIndex > text.length) return null;
+  let index = startIndex;
+  while (index < endIndex && text.charCodeAt(index) === SPACE) index++;
+  const isNegative = text.charCodeAt(index) === MINUS;
+  if (isNegative) index++;
+  if (index >= endIndex) return null;
+
+  let value = 0;
+  for (; index < endIndex; index++) {
+    const digit = text.charCodeAt(index) - DIGIT_ZERO;
+    if (digit < 0 || digit > 9) return null;
+    value = value * 10 + digit;
+  }
+  // Unlike -value, the subtraction never gives -0.
+  return isNegative ? 0 - value : value;
+}
+
+/** Returns null unless the whole token is an integer. */
+export function parseInteger(token: string): number | null {
+  return parseIntegerField(token, 0, token.length);
+}
