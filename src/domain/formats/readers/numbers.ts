@@ -32,3 +32,21 @@ export function parseIntegerField(
 export function parseInteger(token: string): number | null {
   return parseIntegerField(token, 0, token.length);
 }
+
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+/** Above any width, year or coordinate, and low enough for exact sums. */
+const MAXIMUM_MAGNITUDE = 1e9;
+
+/** Returns null unless the whole token is a number, with a decimal point or a decimal comma. */
+export function parseDecimal(token: string): number | null {
+  if (!DECIMAL_PATTERN.test(token)) return null;
+  const value = Number(token.replace(',', '.'));
+  // Adding 0 turns -0 into 0.
+  return Math.abs(value) < MAXIMUM_MAGNITUDE ? value + 0 : null;
+}
+
+/** Files write a sapwood count of 0 for "none seen", which is not a heartwood/sapwood boundary. */
+export function parseSapwoodRingCount(token: string | undefined): number | null {
+  const ringCount = parseInteger(token ?? '');
+  return ringCount !== null && ringCount > 0 ? ringCount : null;
+}
