@@ -29,6 +29,10 @@ export type ParseError = ProblemLocation &
     | { code: 'ringCountMismatch'; expectedCount: number; actualCount: number }
     | { code: 'unsupportedSetting'; token: string }
     | { code: 'invalidCoordinate'; token: string }
+    | { code: 'missingCoordinateUnit' }
+    | { code: 'incompleteHeader' }
+    | { code: 'leadingCountOrYear'; token: string }
+    | { code: 'ambiguousWidthColumn' }
     | { code: 'tooFewBoundaries' }
     | { code: 'invalidXml' }
     | { code: 'unclosedQuote' }
@@ -50,6 +54,8 @@ export type ParseWarning = ProblemLocation &
     | { code: 'trailingZeros'; zeroCount: number }
     | { code: 'skippedVariable'; variable: string }
     | { code: 'skippedText'; token: string }
+    | { code: 'skippedColumn'; token: string }
+    | { code: 'headerUsedAsId' }
     | { code: 'assumedUnit' }
     | { code: 'unknownUnit'; token: string }
     | { code: 'ignoredHeaderField'; field: string; token: string }

@@ -4,13 +4,29 @@ import type { Incremental } from '../incremental';
 import { isBinaryText, matchBinarySignature } from './binary-files';
 import { MAXIMUM_FILE_SIZE_BYTES, MAXIMUM_SERIES_COUNT } from './limits';
 import { type ParseError, type ProblemLocation, WHOLE_FILE } from './problems';
+import { crnReader } from './readers/crn';
+import { heidelbergReader } from './readers/heidelberg/heidelberg';
+import { posReader } from './readers/pos';
+import { sheffieldReader } from './readers/sheffield';
+import { delimitedTextReader } from './readers/table/delimited-text';
+import { tridasReader } from './readers/tridas/tridas';
 import { tucsonReader } from './readers/tucson/tucson';
+import { winDendroReader } from './readers/windendro';
 import { splitSourceLines } from './source-lines';
 import type { FileFormat, FormatReader, ParseOptions, ParseResult } from './types';
 import { validateSeries } from './validate-series';
 
 /** In the order of detection: the formats with a signature come first. */
-const READERS: FormatReader[] = [tucsonReader];
+const READERS: FormatReader[] = [
+  heidelbergReader,
+  posReader,
+  winDendroReader,
+  tridasReader,
+  sheffieldReader,
+  crnReader,
+  tucsonReader,
+  delimitedTextReader,
+];
 
 const DETECTION_LINE_COUNT = 200;
 
@@ -36,7 +52,7 @@ export function* parseSeriesText(
   if (text.length > MAXIMUM_FILE_SIZE_BYTES) {
     return createResult(null, [{ code: 'fileTooLarge', ...WHOLE_FILE }]);
   }
-  return yield* parseText(text, null, options);
+  return yield* parseText(text.replace(/^\ufeff/, ''), null, options);
 }
 
 function* parseText(

@@ -31,6 +31,7 @@ export type DataLine = {
 
 /** Returns null for a header, a comment or a note. */
 export function parseDataLine({ text: rawText, lineNumber }: SourceLine): DataLine | null {
+  if (rawText.startsWith('# ')) return null;
   const text = expandTabs(rawText).trimEnd();
   // A year before -999 takes column 8 for its sign.
   const hasLongYear = text[7] === '-' && /^\d{4}$/.test(text.slice(8, VALUES_START_INDEX));
@@ -43,16 +44,25 @@ export function parseDataLine({ text: rawText, lineNumber }: SourceLine): DataLi
   const line = createDataLine(lineNumber, text.slice(0, idEndIndex).trim(), year);
   const invalidToken = readGridValues(text, line);
   if (invalidToken === null) return line;
+  if (text.startsWith('#')) return null;
   if (invalidToken === '' && isEveryFieldAligned(text)) return { ...line, invalidToken };
 
-  const values = /^[\s-]/.test(text.slice(VALUES_START_INDEX))
-    ? splitIntegers(text.slice(VALUES_START_INDEX))
-    : null;
-  if (values) return { ...line, values, isOnGrid: false };
-  return parseFreeFormatLine(text, lineNumber) ?? { ...line, invalidToken };
+  const values = splitIntegers(text.slice(VALUES_START_INDEX));
+  const offGridLine = values && { ...line, values, isOnGrid: false };
+  if (offGridLine && /^[\s-]/.test(text.slice(VALUES_START_INDEX))) return offGridLine;
+
+  // A digit touches column 12: either the first value, or the rest of a long ID or of its year.
+  const freeFormatLine = parseFreeFormatLine(text, lineNumber);
+  const isFirstValue = offGridLine && year >= 1000 && endsAtDecade(offGridLine);
+  if (isFirstValue && !(freeFormatLine && endsAtDecade(freeFormatLine))) return offGridLine;
+  return freeFormatLine ?? (line.values.length > 0 ? { ...line, invalidToken } : null);
 }
 
-function createDataLine(lineNumber: number, id: string, year: number): DataLine {
+function endsAtDecade(line: DataLine): boolean {
+  return (line.year + line.values.length) % 10 === 0;
+}
+
+export function createDataLine(lineNumber: number, id: string, year: number): DataLine {
   return {
     lineNumber,
     id,
@@ -113,4 +123,16 @@ function parseFreeFormatLine(text: string, lineNumber: number): DataLine | null 
 function splitIntegers(text: string): number[] | null {
   const values = text.replaceAll('-', ' -').trim().split(/\s+/).map(parseInteger);
   return values.every((value) => value !== null) ? values : null;
+}
+
+/** Returns the first token that is no integer, if the line is otherwise a data line of series id. */
+export function findMistypedToken(text: string, id: string): string | null {
+  const trimmedText = text.trim();
+  if (id === '' || !trimmedText.startsWith(id)) return null;
+  const tokens = trimmedText.slice(id.length).trim().split(/\s+/);
+  const invalidTokens = tokens.filter((token) => parseInteger(token) === null);
+  const isMostlyIntegers = tokens.length > 1 && invalidTokens.length * 2 <= tokens.length;
+  // Header lines are numbered 1 to 3, after a site ID that a series may share.
+  const isHeader = /^[123]$/.test(tokens[0] ?? '');
+  return isMostlyIntegers && !isHeader ? (invalidTokens[0] ?? null) : null;
 }

@@ -1,7 +1,13 @@
 import type { Incremental } from '../../../incremental';
 import { isYieldPoint } from '../../source-lines';
 import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
-import { type DataLine, isTerminator, parseDataLine } from './data-lines';
+import {
+  createDataLine,
+  type DataLine,
+  findMistypedToken,
+  isTerminator,
+  parseDataLine,
+} from './data-lines';
 import { mergeRecords } from './merge-records';
 import { groupIntoRecords, isContinuedBy, type TucsonRecord } from './records';
 
@@ -22,7 +28,7 @@ function matchesContent(firstLines: SourceLine[]): boolean {
 }
 
 function* readSeries({ lines }: SourceFile, result: ParseResult): Incremental<void> {
-  const records = yield* groupIntoRecords(yield* collectDataLines(lines), result);
+  const records = yield* groupIntoRecords(yield* collectDataLines(lines, result), result);
   const recordsById = new Map<string, TucsonRecord[]>();
   for (const record of records) {
     const idRecords = recordsById.get(record.id);
@@ -37,12 +43,42 @@ function* readSeries({ lines }: SourceFile, result: ParseResult): Incremental<vo
   result.series.sort((first, second) => first.lineNumber - second.lineNumber);
 }
 
-function* collectDataLines(lines: SourceLine[]): Incremental<DataLine[]> {
-  const dataLines: DataLine[] = [];
+function* collectDataLines(lines: SourceLine[], result: ParseResult): Incremental<DataLine[]> {
+  const parsedLines: (DataLine | null)[] = [];
   for (const [index, sourceLine] of lines.entries()) {
     if (isYieldPoint(index)) yield;
     const line = parseDataLine(sourceLine);
-    if (line && line.values.length > 0) dataLines.push(line);
+    parsedLines.push(line && line.values.length > 0 ? line : null);
+  }
+
+  const dataLines: DataLine[] = [];
+  for (const [index, { text, lineNumber }] of lines.entries()) {
+    if (isYieldPoint(index)) yield;
+    const line = parsedLines[index];
+    const neighbourIds = [parsedLines[index - 1]?.id, parsedLines[index + 1]?.id];
+    if (!line) {
+      dataLines.push(...parseMistypedLine({ text, lineNumber }, neighbourIds));
+    } else if (isSound(line) || neighbourIds.includes(line.id) || line.values.some(isTerminator)) {
+      dataLines.push(line);
+    } else {
+      result.warnings.push({ code: 'skippedText', token: text, lineNumber, seriesId: null });
+    }
   }
   return dataLines;
+}
+
+/** A title such as "Plot 12 2019" also reads as an ID, a year and a value, but is off the grid. */
+function isSound(line: DataLine): boolean {
+  return line.values.length > 3 || (line.isOnGrid && line.invalidToken === null);
+}
+
+/** Keeps a damaged line of a neighbouring series, which would otherwise pass for a note. */
+function parseMistypedLine(line: SourceLine, neighbourIds: (string | undefined)[]): DataLine[] {
+  for (const id of neighbourIds) {
+    const invalidToken = id === undefined ? null : findMistypedToken(line.text, id);
+    if (id !== undefined && invalidToken !== null) {
+      return [{ ...createDataLine(line.lineNumber, id, NaN), invalidToken }];
+    }
+  }
+  return [];
 }

@@ -1,0 +1,115 @@
+import type { Incremental } from '../../../incremental';
+import { isYieldPoint } from '../../source-lines';
+import type { ParseResult } from '../../types';
+import { isMissingValue } from './cells';
+import { isIndexName, isWidthName, isYearName, parseColumnName } from './column-names';
+import { getCell, isNumber, type Row } from './rows';
+import { addTableSeries, findStatedUnit, reportSkippedRows, type Table } from './table';
+import { isInTableRange, isMostlyConsecutive, parseYear } from './years';
+
+const MAXIMUM_TITLE_ROW_COUNT = 20;
+const MINIMUM_YEAR_COUNT = 3;
+const INSPECTED_CELL_COUNT = 100;
+
+/** R puts an X before a numeric column name. */
+function parseYearName(cell: string): number | null {
+  const year = parseYear(cell.replace(/^(X|Y|year[ _]?)(?=\d)/i, ''));
+  return year !== null && isInTableRange(year) ? year : null;
+}
+
+/** Returns the index of the row of years, or null when the table has another layout. */
+export function findTransposedHeaderIndex({ rows }: Table): number | null {
+  const headerIndex = rows.slice(0, MAXIMUM_TITLE_ROW_COUNT).findIndex((row) => {
+    const years = row.cells.slice(0, INSPECTED_CELL_COUNT).map(parseYearName);
+    const validYears = years.filter((year) => year !== null);
+    return validYears.length >= MINIMUM_YEAR_COUNT && isMostlyConsecutive(validYears);
+  });
+  const header = rows[headerIndex];
+  const dataRows = rows.slice(headerIndex + 1);
+  if (!header || dataRows.length === 0) return null;
+
+  const hasNamedYearColumn = rows
+    .slice(0, headerIndex)
+    .some((row) => row.cells.length === header.cells.length && row.cells.some(isYearName));
+  const firstColumn = dataRows.slice(0, INSPECTED_CELL_COUNT).map((row) => getCell(row, 0));
+  if (!isMostlyConsecutive(firstColumn.map(parseYear))) {
+    return hasNamedYearColumn && dataRows.length > header.cells.length ? null : headerIndex;
+  }
+  // Both axes count up, so one holds numeric IDs. The years are the named axis, or the longer one.
+  const corner = getCell(header, 0);
+  const isWide = isYearName(corner) || isIndexName(corner) || isNumber(corner);
+  return isWide || dataRows.length >= header.cells.length ? null : headerIndex;
+}
+
+export function* readTransposedTable(
+  table: Table,
+  headerIndex: number,
+  result: ParseResult,
+): Incremental<void> {
+  const titleRows = table.rows.slice(0, headerIndex);
+  const [header, ...rows] = table.rows.slice(headerIndex);
+  if (!header) return;
+  const years = header.cells.map(parseYearName);
+  const firstYearIndex = years.findIndex((year) => year !== null);
+  const error = findHeaderError(header, years, firstYearIndex);
+  if (error !== null) {
+    const { lineNumber } = header;
+    result.errors.push({ code: 'invalidYear', token: error, lineNumber, seriesId: null });
+    return;
+  }
+
+  const isDataRow = (row: Row) => row.cells.some((cell, i) => i >= firstYearIndex && cell !== '');
+  const dataRows = rows.filter(isDataRow);
+  reportSkippedRows([...titleRows, ...rows.filter((row) => !isDataRow(row))], result);
+  const idColumns = yield* findIdColumns(header.cells.slice(0, firstYearIndex), dataRows);
+  const idColumn = idColumns.find(({ name }) => name === table.idColumnName) ?? idColumns[0];
+  result.idColumnNames = idColumns.map(({ name }) => name);
+  const statedUnit = findStatedUnit(table, titleRows);
+
+  for (const row of dataRows) {
+    const { lineNumber } = row;
+    const { name, micrometresPerUnit } = parseColumnName(getCell(row, idColumn?.index ?? -1));
+    const id = isWidthName(name) ? null : name;
+    const token = row.cells.slice(years.length).find(isNumber);
+    const isMisaligned = table.isSpaceDelimited && row.cells.length < years.length;
+    if (token !== undefined) {
+      result.errors.push({ code: 'unexpectedCell', token, lineNumber, seriesId: id });
+    } else if (isMisaligned) {
+      result.errors.push({ code: 'missingWidth', lineNumber, seriesId: id });
+    } else {
+      const cells = years.flatMap((year, index) => {
+        const cell = getCell(row, index);
+        return year === null || isMissingValue(cell) ? [] : { year, token: cell, lineNumber };
+      });
+      addTableSeries(cells, micrometresPerUnit ?? statedUnit, { id, lineNumber }, result);
+    }
+    yield;
+  }
+}
+
+/** Returns a name between two years, or a mistyped year beside them. */
+function findHeaderError(header: Row, years: (number | null)[], firstYearIndex: number) {
+  const lastYearIndex = years.findLastIndex((year) => year !== null);
+  const invalidName = header.cells.find(
+    (cell, index) =>
+      years[index] === null &&
+      (index > firstYearIndex && index < lastYearIndex ? cell !== '' : /^\d/.test(cell)),
+  );
+  return invalidName ?? null;
+}
+
+/** Returns the leading columns, those with the most distinct values first. */
+function* findIdColumns(
+  names: string[],
+  dataRows: Row[],
+): Incremental<{ name: string; index: number }[]> {
+  const columns = [];
+  for (const [index, name] of names.entries()) {
+    if (isYieldPoint(index)) yield;
+    const cells = dataRows.map((row) => getCell(row, index)).filter((cell) => cell !== '');
+    // A column without a name may hold row numbers, so a named one wins a tie.
+    const rank = new Set(cells).size + (name === '' ? 0 : 0.5);
+    if (cells.length > 0) columns.push({ name, index, rank });
+  }
+  return columns.sort((first, second) => second.rank - first.rank);
+}

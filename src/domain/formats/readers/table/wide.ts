@@ -1,0 +1,147 @@
+import type { Incremental } from '../../../incremental';
+import { WHOLE_FILE } from '../../problems';
+import type { ParsedSeries, ParseResult, SourceLine } from '../../types';
+import { parseInteger } from '../numbers';
+import { parseUnitName } from '../unit-names';
+import { isMissingValue, type WidthCell } from './cells';
+import {
+  type ColumnName,
+  isChronologyName,
+  isIndexName,
+  isSampleDepthName,
+  isWidthName,
+  isYearName,
+  parseColumnName,
+} from './column-names';
+import { getCell, isNumber } from './rows';
+import { addTableSeries } from './table';
+import { createNotYearColumnError, type YearRow, type YearTable } from './year-rows';
+import { isMostlyConsecutive, parseYear } from './years';
+
+/** "## name<tab>variable,material,error,unit,..." in the NOAA template. */
+const NOAA_VARIABLE_PATTERN = /^"?##\s*([^\s,;]+)[\s,;"]+([^,]*),[^,]*,[^,]*,([^,]*),/;
+
+type Column = ColumnName & { variable: string | null };
+
+/** Reads a table with a series in each column beside the years; two columns are the simplest case. */
+export function* readWideTable(
+  table: YearTable,
+  comments: SourceLine[],
+  result: ParseResult,
+): Incremental<void> {
+  if (!checkYears(table, result)) return;
+  const { columnNames, rows } = table;
+  const depthColumnIndex = columnNames.findIndex(isSampleDepthName);
+  const isChronology = depthColumnIndex >= 0 || columnNames.some(isChronologyName);
+  if (isChronology) result.warnings.push({ code: 'chronologyTable', ...WHOLE_FILE });
+
+  const noaaColumns = parseNoaaColumns(comments);
+  const columnCount = rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
+  for (let index = 0; index < columnCount; index++) {
+    yield;
+    if (index === table.yearColumnIndex || index === depthColumnIndex) continue;
+    const name = columnNames[index] ?? '';
+    const column = noaaColumns.get(name) ?? { ...parseColumnName(name), variable: null };
+    const series = readColumn(table, index, column, result);
+    if (series && isChronology) {
+      series.isChronology = true;
+      if (depthColumnIndex >= 0)
+        series.sampleDepth = getSampleDepth(series, rows, depthColumnIndex);
+    }
+  }
+}
+
+function checkYears({ rows, columnNames, yearColumnIndex }: YearTable, result: ParseResult) {
+  const years = rows.map((row) => row.year);
+  const name = columnNames[yearColumnIndex] ?? '';
+  // Only a column that is named as years may be unsorted; others could hold widths.
+  const isNamed = isYearName(name) || isIndexName(name);
+  const orderedYears = isNamed
+    ? [...new Set(years)].sort((first, second) => first - second)
+    : years;
+  if (
+    orderedYears.length > 1 &&
+    !isMostlyConsecutive(orderedYears) &&
+    !(isNamed && years.length < 5)
+  ) {
+    result.errors.push(createNotYearColumnError(rows[0]));
+    return false;
+  }
+
+  const seenYears = new Set<number>();
+  for (const { year, lineNumber } of rows) {
+    if (seenYears.has(year)) {
+      result.errors.push({ code: 'repeatedYear', year, lineNumber, seriesId: null });
+      return false;
+    }
+    seenYears.add(year);
+  }
+  if ((years[0] ?? 0) > (years[years.length - 1] ?? 0)) {
+    result.warnings.push({ code: 'reversedRows', ...WHOLE_FILE });
+  }
+  return true;
+}
+
+function parseNoaaColumns(comments: SourceLine[]): Map<string, Column> {
+  const columns = new Map<string, Column>();
+  for (const { text } of comments) {
+    const [, name, variable = '', unitName = ''] = NOAA_VARIABLE_PATTERN.exec(text) ?? [];
+    if (!name) continue;
+    columns.set(name, {
+      name: name.replace(/_raw$/i, ''),
+      micrometresPerUnit: parseUnitName(unitName),
+      hasRelativeYears: false,
+      variable: /ring width|growth index/i.test(variable) ? null : variable,
+    });
+  }
+  return columns;
+}
+
+/** `column.variable` is null for ring widths. */
+function readColumn(
+  table: YearTable,
+  columnIndex: number,
+  column: Column,
+  result: ParseResult,
+): ParsedSeries | null {
+  const cells: WidthCell[] = [];
+  table.rows.forEach(({ cells: rowCells, year, lineNumber }) => {
+    const token = rowCells[columnIndex] ?? '';
+    if (!isMissingValue(token)) cells.push({ year, token, lineNumber });
+  });
+  const [firstCell] = cells;
+  const lineNumber = firstCell?.lineNumber ?? table.headerLineNumber;
+  if (!firstCell && column.name === '') return null;
+  if (firstCell && isCounterColumn(column.name, cells)) return null;
+  if (!firstCell || column.variable || !cells.some((cell) => isNumber(cell.token))) {
+    const token = column.name || (firstCell?.token ?? '');
+    result.warnings.push({ code: 'skippedColumn', token, lineNumber, seriesId: null });
+    return null;
+  }
+
+  const isOnlySeries = table.columnNames.filter(Boolean).length <= 2;
+  const isGenericName = isOnlySeries && isWidthName(column.name) && !column.hasRelativeYears;
+  const yearColumnName = table.columnNames[table.yearColumnIndex] ?? '';
+  const fields = {
+    id: isGenericName ? null : column.name || null,
+    lineNumber: firstCell.lineNumber,
+    hasRelativeYears: column.hasRelativeYears || isIndexName(yearColumnName),
+  };
+  return addTableSeries(cells, column.micrometresPerUnit ?? table.statedUnit, fields, result);
+}
+
+/** True for row numbers, ring indices or years beside the year column. */
+function isCounterColumn(name: string, cells: WidthCell[]): boolean {
+  return (
+    (name === '' || isIndexName(name) || isYearName(name)) &&
+    isMostlyConsecutive(cells.map((cell) => parseYear(cell.token))) &&
+    (name !== '' || cells[0]?.token === '0' || cells[0]?.token === '1')
+  );
+}
+
+function getSampleDepth(series: ParsedSeries, rows: YearRow[], columnIndex: number): number[] {
+  const depthsByYear = new Map(rows.map((row) => [row.year, getCell(row, columnIndex)]));
+  return series.values.map(
+    (_, index) => parseInteger(depthsByYear.get((series.firstYear ?? 0) + index) ?? '') ?? 0,
+  );
+}
