@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { RADII, SPACING } from '@/core/theme/dimensions';
+import { createThemedStyles } from '@/core/theme/theme';
+
+import { AppText } from '../AppText';
+
+type DialogProps = PropsWithChildren<{ visible: boolean; title: string; onDismiss: () => void }>;
+
+/** Android's back button and a press on the scrim dismiss it. */
+export function Dialog({ visible, title, onDismiss, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const reducesMotion = useReducedMotion();
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={reducesMotion ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <View testID="dialog" style={styles.dialog}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: RADII.sheet,
+    overflow: 'hidden',
+  },
+  content: { padding: SPACING.xl, gap: SPACING.md },
+}));

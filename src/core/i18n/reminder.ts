@@ -1,0 +1,4 @@
+export const reminderStrings = {
+  channelName: 'Session reminder',
+  message: (unfinishedCount: number): string => `Unfinished samples: ${unfinishedCount}`,
+};

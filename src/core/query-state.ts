@@ -1,0 +1,2 @@
+export type QueryState<T> =
+  { status: 'loading' } | { status: 'error'; retry: () => void } | { status: 'loaded'; data: T };
