@@ -1,0 +1,20 @@
+import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
+import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
+import { IBMPlexSans_400Regular_Italic } from '@expo-google-fonts/ibm-plex-sans/400Regular_Italic';
+import { IBMPlexSans_500Medium } from '@expo-google-fonts/ibm-plex-sans/500Medium';
+import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
+import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600SemiBold';
+import { loadAsync } from 'expo-font';
+
+import { FONT_FAMILIES } from '@/core/theme/typography';
+
+export function loadFonts(): Promise<void> {
+  return loadAsync({
+    [FONT_FAMILIES.serif]: SourceSerif4_600SemiBold,
+    [FONT_FAMILIES.sans]: IBMPlexSans_400Regular,
+    [FONT_FAMILIES.sansItalic]: IBMPlexSans_400Regular_Italic,
+    [FONT_FAMILIES.sansMedium]: IBMPlexSans_500Medium,
+    [FONT_FAMILIES.sansSemiBold]: IBMPlexSans_600SemiBold,
+    [FONT_FAMILIES.mono]: IBMPlexMono_400Regular,
+  });
+}

@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
+import type { components } from '@/services/library-client/api.generated';
+
+export type MasterRecord = components['schemas']['Master'];
+
+export const LIBRARY_RECORDS: MasterRecord[] = gunzipSync(
+  readFileSync('server/masters/data/masters.jsonl.gz'),
+)
+  .toString()
+  .trim()
+  .split('\n')
+  .map((line, index) => ({ ...JSON.parse(line), version: index + 1 }));
+
+/** The regional masters and the European oak sites: real, and quick to download. */
+export const SMALL_LIBRARY = LIBRARY_RECORDS.filter(
+  ({ chronologyType, region, species }) =>
+    chronologyType === 'regional' || (region === 'EU' && species === 'Quercus'),
+);
+
+const MASTERS_URL = /\/masters\?since=/;
+
+/** Answers the app's library requests with `records`; null makes the server unreachable. */
+export async function serveLibrary(page: Page, records: MasterRecord[] | null) {
+  await page.unroute(MASTERS_URL);
+  await page.route(MASTERS_URL, (route) => {
+    if (!records) return route.abort();
+    const parameters = new URL(route.request().url()).searchParams;
+    return route.fulfill({
+      headers: { 'access-control-allow-origin': '*' },
+      json: records
+        .filter(({ version }) => version > Number(parameters.get('since')))
+        .slice(0, Number(parameters.get('limit'))),
+    });
+  });
+}
+
+/** A synthetic timber: a real master's signal under an age trend and noise. */
+export function buildTimberWidths(
+  startYear: number,
+  endYear: number,
+  { masterId = 'eu-oak-baltic-maritime', noiseLevel = 0.45, seed = 1 } = {},
+) {
+  const master = LIBRARY_RECORDS.find(({ id }) => id === masterId)!;
+  let state = seed * 1_000_003;
+  return master.indices
+    .slice(startYear - master.firstYear, endYear - master.firstYear + 1)
+    .map((index, age) => {
+      state = (state * 48_271) % 2_147_483_647;
+      const noise = Math.exp(noiseLevel * (state / 2_147_483_647 - 0.5));
+      return 10 * Math.round((index / 100) * (70 + 110 * Math.exp(-age / 35)) * noise);
+    });
+}
