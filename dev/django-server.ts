@@ -1,8 +1,7 @@
+import type { ConcurrentlyCommandInput } from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-
-import type { ConcurrentlyCommandInput } from 'concurrently';
 
 import { exitWithError, ROOT_DIRECTORY } from './environment';
 
