@@ -1,0 +1,5 @@
+export const speciesStrings = {
+  none: 'Choose…',
+  other: 'Other species…',
+  otherLabel: 'Species name',
+};
