@@ -1,0 +1,89 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { fitSpanScale, type SpanScale, YearAxis } from '@/components/graphics/SpanBar';
+import { RADII, SPACING } from '@/core/theme/dimensions';
+import { createThemedStyles } from '@/core/theme/theme';
+import type { MasterSummary } from '@/domain/masters/master';
+
+import { MasterRow } from './MasterRow';
+
+const AXIS_ITEM = 'axis';
+const STICKY_INDICES = [0];
+const POSITION_MAINTENANCE = { disabled: true };
+const MINIMUM_AD_SHARE = 0.9;
+
+type ListItem = MasterSummary | typeof AXIS_ITEM;
+export type MasterListRef = FlashListRef<ListItem>;
+
+type MasterListProps = {
+  ref: Ref<MasterListRef>;
+  masters: readonly MasterSummary[];
+  header: ReactElement;
+  emptyState: ReactElement;
+};
+
+/** A few masters reach back 8,000 years. While they are rare, they do not shrink all other bars. */
+function fitListScale(masters: readonly MasterSummary[]): SpanScale {
+  const adMasters = masters.filter((master) => master.firstYear > 0);
+  return fitSpanScale(adMasters.length >= MINIMUM_AD_SHARE * masters.length ? adMasters : masters);
+}
+
+function AxisHeader({ scale }: { scale: SpanScale }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.axisBackground}>
+      <View style={styles.axis}>
+        <YearAxis scale={scale} />
+      </View>
+    </View>
+  );
+}
+
+export function MasterList({ ref, masters, header, emptyState }: MasterListProps): ReactElement {
+  const styles = useStyles();
+  const scale = useMemo(() => (masters.length > 0 ? fitListScale(masters) : null), [masters]);
+  const items = useMemo<ListItem[]>(() => (scale ? [AXIS_ITEM, ...masters] : []), [masters, scale]);
+
+  function renderItem({ item, index }: { item: ListItem; index: number }): ReactElement | null {
+    if (!scale) return null;
+    if (item === AXIS_ITEM) return <AxisHeader scale={scale} />;
+    return <MasterRow master={item} scale={scale} isLast={index === masters.length} />;
+  }
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        ref={ref}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (item === AXIS_ITEM ? item : `master:${item.id}`)}
+        getItemType={(item) => (item === AXIS_ITEM ? item : 'master')}
+        stickyHeaderIndices={scale ? STICKY_INDICES : undefined}
+        maintainVisibleContentPosition={POSITION_MAINTENANCE}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The margin lies outside the list, because its sticky header ignores the content padding.
+  list: { flex: 1, marginHorizontal: SPACING.lg },
+  content: { paddingBottom: SPACING.lg },
+  axisBackground: { backgroundColor: colors.background },
+  axis: {
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.surfaceInset,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+}));
