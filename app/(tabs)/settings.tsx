@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { SettingsScreen as default } from '@/features/settings/SettingsScreen';
