@@ -33,7 +33,7 @@ export function parseInteger(token: string): number | null {
   return parseIntegerField(token, 0, token.length);
 }
 
-const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 /** Above any width, year or coordinate, and low enough for exact sums. */
 const MAXIMUM_MAGNITUDE = 1e9;
 

@@ -2,7 +2,8 @@ import type { Incremental } from '../../incremental';
 import { createSeries } from '../create-series';
 import type { FormatReader, ParseResult, SourceFile } from '../types';
 import { parseDecimal, parseInteger } from './numbers';
-import { getCell, parseRows, type Row } from './table/rows';
+import { getCell, hasNumber, parseRows, type Row } from './table/rows';
+import { reportSkippedRows } from './table/table';
 
 /** Captures the delimiter, which is a tab unless a spreadsheet saved the file again. */
 const SIGNATURE_PATTERN = /^\s*"?WINDENDRO"?([\t;,])"?\d/i;
@@ -57,6 +58,10 @@ function readRow(row: Row, settings: Settings, result: ParseResult): void {
 
   const token = getCell(row, COLUMN_INDICES.ringCount);
   const ringCount = parseInteger(token);
+  if (variable === '' && ringCount === null && !hasNumber(row)) {
+    reportSkippedRows([row], result);
+    return;
+  }
   if (variable === '' || ringCount === null || ringCount < 0) {
     result.errors.push({ code: 'incompleteHeader', ...location });
     return;

@@ -2,7 +2,11 @@ import { unparse } from 'papaparse';
 
 import type { Incremental } from '../../incremental';
 import { MICROMETRES_PER_UNIT } from '../../units';
-import { FORMULA_PATTERN, UNDATED_LABEL } from '../readers/table/column-names';
+import {
+  EXPORTED_YEAR_COLUMN_NAME,
+  FORMULA_PATTERN,
+  UNDATED_LABEL,
+} from '../readers/table/column-names';
 import { type ExportSeries, FIRST_RELATIVE_YEAR } from './types';
 
 /** Writes a row for each year and a column in mm for each series, as dplR reads it. */
@@ -32,7 +36,7 @@ export function* writeWideCsv(seriesList: readonly ExportSeries[]): Incremental<
 function createHeader(seriesList: readonly ExportSeries[]): string[] {
   const hasDatedSeries = seriesList.some((series) => series.firstYear !== null);
   return [
-    hasDatedSeries ? 'year (astronomical: 0 = 1 BC)' : 'ring_index',
+    hasDatedSeries ? EXPORTED_YEAR_COLUMN_NAME : 'ring_index',
     ...seriesList.map(({ id, firstYear }) =>
       firstYear === null ? `${id} (mm) ${UNDATED_LABEL}` : `${id} (mm)`,
     ),

@@ -5,6 +5,9 @@ export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 /** Follows the unit in the name of a column whose years are relative. */
 export const UNDATED_LABEL = 'undated';
 
+/** Names the year column of an exported table, whose other column names are all series IDs. */
+export const EXPORTED_YEAR_COLUMN_NAME = 'year (astronomical: 0 = 1 BC)';
+
 const YEAR_NAME_PATTERN =
   /^(cal(endar)?[ _.]?)?(years?|yrs?|age_(ce|ad|bp)|jahre?|jaar|ann[eé]e|anno|a[nñ]o|rok|år|vuosi)(?![a-z\d])/i;
 const INDEX_NAME_PATTERN =
@@ -51,6 +54,10 @@ export function isIndexName(cell: string): boolean {
   return INDEX_NAME_PATTERN.test(cell);
 }
 
+export function isYearOrIndexName(cell: string): boolean {
+  return isYearName(cell) || isIndexName(cell);
+}
+
 export function isIdName(cell: string): boolean {
   return ID_NAME_PATTERN.test(cell);
 }
@@ -58,6 +65,10 @@ export function isIdName(cell: string): boolean {
 /** True for a name that says what the column holds, not which series; also for an empty name. */
 export function isWidthName(name: string): boolean {
   return WIDTH_NAME_PATTERN.test(name);
+}
+
+export function isWidthColumnName(cell: string): boolean {
+  return cell !== '' && isWidthName(parseColumnName(cell).name);
 }
 
 export function isSampleDepthName(cell: string): boolean {

@@ -5,7 +5,7 @@ import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../ty
 import { detectDelimiter } from './delimiter';
 import { findIdColumnIndices, readLongTable } from './long';
 import { getFilledCells, isNumber, parseRows, type Row } from './rows';
-import { isSingleColumn, readSingleColumn } from './single-column';
+import { isSingleColumn, readSingleColumn, removeNoteColumns } from './single-column';
 import type { Table } from './table';
 import { findTransposedHeaderIndex, readTransposedTable } from './transposed';
 import { readWideTable } from './wide';
@@ -64,7 +64,12 @@ function* parseTable(
   }
   const rows = yield* parseRows(tableLines, delimiter, result);
   if (rows.length === 0) return null;
-  return { ...options, rows: unfoldSingleRow(rows), comments, isSpaceDelimited: delimiter === ' ' };
+  return {
+    ...options,
+    rows: removeNoteColumns(unfoldSingleRow(rows)),
+    comments,
+    isSpaceDelimited: delimiter === ' ',
+  };
 }
 
 /** Widths that were pasted on one line read like a single column. */

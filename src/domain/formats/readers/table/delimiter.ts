@@ -1,4 +1,5 @@
 import type { SourceLine } from '../../types';
+import { isYearOrIndexName } from './column-names';
 import { isNumber, splitLine } from './rows';
 import { isMostlyConsecutive } from './years';
 
@@ -38,10 +39,13 @@ function isDataLine(cells: string[]): boolean {
 
 /** Decides whether "1,25" is ring 1 with width 25, or the one width 1.25. */
 function hasTwoColumns(texts: string[]): boolean {
-  const firstNumbers = texts
-    .filter((text) => isNumber(text.trim()))
-    .map((text) => Number(text.split(',')[0]));
-  const isNeverRepeated = new Set(firstNumbers).size === firstNumbers.length;
-  const areYears = firstNumbers.every((number) => Math.abs(number) >= 1000);
-  return isMostlyConsecutive(firstNumbers) || (isNeverRepeated && areYears);
+  const cellPairs = texts.map((text) => text.split(',').map(unquote));
+  const hasYearHeader = cellPairs.some(
+    (cells) => cells.length === 2 && !cells.some(isNumber) && cells.some(isYearOrIndexName),
+  );
+  const numberPairs = cellPairs.filter((cells) => cells.every(isNumber));
+  return (
+    hasYearHeader ||
+    [0, 1].some((index) => isMostlyConsecutive(numberPairs.map((cells) => Number(cells[index]))))
+  );
 }

@@ -2,7 +2,7 @@ import type { Incremental } from '../../../incremental';
 import { isYieldPoint } from '../../source-lines';
 import type { ParseResult } from '../../types';
 import { isMissingValue, type WidthCell } from './cells';
-import { isIdName, isIndexName, isWidthName, parseColumnName } from './column-names';
+import { isIdName, isIndexName, isWidthColumnName, parseColumnName } from './column-names';
 import { getCell, isNumber } from './rows';
 import { addTableSeries, INSPECTED_ROW_COUNT } from './table';
 import type { YearTable } from './year-rows';
@@ -83,9 +83,7 @@ function findWidthColumnIndex(
   const otherIndices = getColumnIndices(table).filter(
     (index) => !idColumnIndices.includes(index) && !isIndexName(getName(index)),
   );
-  const namedIndices = otherIndices.filter(
-    (index) => getName(index) !== '' && isWidthName(parseColumnName(getName(index)).name),
-  );
+  const namedIndices = otherIndices.filter((index) => isWidthColumnName(getName(index)));
   const numericIndices = otherIndices.filter((index) => getFirstCells(table, index).some(isNumber));
   const [widthIndex, ...rivalIndices] = namedIndices.length > 0 ? namedIndices : numericIndices;
 

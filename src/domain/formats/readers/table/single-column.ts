@@ -5,8 +5,14 @@ import type { ParseResult } from '../../types';
 import { getCybisFirstYear, hasCybisSignature } from '../cybis-header';
 import { parseDecimal, parseInteger } from '../numbers';
 import { isMissingValue } from './cells';
-import { isWidthName, parseColumnName } from './column-names';
-import { getFilledCells, hasNumber, isNumber, type Row } from './rows';
+import {
+  isIdName,
+  isWidthColumnName,
+  isWidthName,
+  isYearOrIndexName,
+  parseColumnName,
+} from './column-names';
+import { getCell, getFilledCells, hasNumber, isNumber, type Row } from './rows';
 import {
   addTableSeries,
   findStatedUnit,
@@ -20,8 +26,29 @@ import { isMostlyConsecutive, parseYear } from './years';
 const OUTLIER_FACTOR = 5;
 const MINIMUM_OUTLIER_SAMPLE_SIZE = 20;
 
+/** "1.2x", or a spreadsheet error such as "#DIV/0!". */
+const MISTYPED_WIDTH_PATTERN = /^(\d+[.,]\d*[^\d\s.]\S*|#\S+)$/;
+
 function getText(row: Row): string {
   return getFilledCells(row).join(' ');
+}
+
+/** Reduces a table of one width column and columns of notes, without years or IDs, to its widths. */
+export function removeNoteColumns(rows: Row[]): Row[] {
+  const firstRows = rows.slice(0, INSPECTED_ROW_COUNT);
+  const headerIndex = firstRows.findIndex(hasNumber) - 1;
+  const names = firstRows[headerIndex]?.cells.filter((cell) => cell !== '') ?? [];
+  const widthIndex = firstRows[headerIndex]?.cells.findIndex(isWidthColumnName) ?? -1;
+  if (widthIndex < 0 || names.length < 2) return rows;
+  if (names.some((name) => isYearOrIndexName(name) || isIdName(name))) return rows;
+  const hasOtherNumbers = firstRows.some((row) =>
+    row.cells.some((cell, index) => index !== widthIndex && isNumber(cell)),
+  );
+  if (hasOtherNumbers) return rows;
+  const widthRows = rows
+    .slice(headerIndex)
+    .map((row) => ({ ...row, cells: [getCell(row, widthIndex)] }));
+  return [...rows.slice(0, headerIndex), ...widthRows.filter((row) => row.cells[0] !== '')];
 }
 
 /** True when most rows with a number hold nothing else. Rows spread over the table are inspected. */
@@ -47,7 +74,10 @@ export function* readSingleColumn(table: Table, result: ParseResult): Incrementa
   const header = titleRows[titleRows.length - 1];
   const column = parseColumnName(header ? getText(header) : '');
   const id = isWidthName(column.name) ? null : column.name;
-  const error = findBlankLineError(dataRows, table) ?? findPreambleError(dataRows, header, id);
+  const error =
+    findBlankLineError(dataRows, table) ??
+    findPreambleError(dataRows, header, id) ??
+    findYearsOnlyError(dataRows, column.name);
   if (error) {
     result.errors.push(error);
     return;
@@ -76,12 +106,19 @@ export function* readSingleColumn(table: Table, result: ParseResult): Incrementa
 
 /** A mistyped width at either end, such as "1.2x", stays among the data and becomes an error. */
 function splitSections(rows: Row[]): Record<'titleRows' | 'dataRows' | 'footerRows', Row[]> {
-  const startIndex = rows.findIndex((row) => {
+  const startIndex = rows.findIndex((row, index) => {
     const text = getText(row);
-    return isNumber(text) || isMissingValue(text) || /^\d+[.,]\d*[^\d\s.]\S*$/.test(text);
+    const previousRow = rows[index - 1];
+    const followsHeader = previousRow !== undefined && isWidthColumnName(getText(previousRow));
+    return (
+      isNumber(text) ||
+      isMissingValue(text) ||
+      MISTYPED_WIDTH_PATTERN.test(text) ||
+      (followsHeader && /\d[.,]\d/.test(text) && !isWidthColumnName(text))
+    );
   });
   const isFooter = (row: Row | undefined) =>
-    row !== undefined && /^[^\d.,+-]{3}/.test(getText(row)) && !isMissingValue(getText(row));
+    row !== undefined && /^[^\d.,+#-]{3}/.test(getText(row)) && !isMissingValue(getText(row));
   let endIndex = rows.length;
   while (endIndex > startIndex && isFooter(rows[endIndex - 1])) endIndex--;
   return {
@@ -103,6 +140,12 @@ function findBlankLineError(dataRows: Row[], table: Table): ParseError | null {
   const usualCount = spacings.every((spacing) => spacing.blankLineCount > 0) ? 1 : 0;
   const blank = spacings.find((spacing) => spacing.blankLineCount > usualCount);
   return blank ? { code: 'missingWidth', lineNumber: blank.lineNumber, seriesId: null } : null;
+}
+
+function findYearsOnlyError(dataRows: Row[], columnName: string): ParseError | null {
+  const years = dataRows.slice(0, INSPECTED_ROW_COUNT).map((row) => parseYear(getText(row)));
+  const holdsYears = isYearOrIndexName(columnName) && isMostlyConsecutive(years);
+  return holdsYears ? { code: 'noSeries', ...WHOLE_FILE } : null;
 }
 
 /** Belfast and TRIMS files put a ring count or a year between the name and the widths. */

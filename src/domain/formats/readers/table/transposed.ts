@@ -1,8 +1,8 @@
 import type { Incremental } from '../../../incremental';
-import { isYieldPoint } from '../../source-lines';
+
 import type { ParseResult } from '../../types';
 import { isMissingValue } from './cells';
-import { isIndexName, isWidthName, isYearName, parseColumnName } from './column-names';
+import { isWidthName, isYearName, isYearOrIndexName, parseColumnName } from './column-names';
 import { getCell, isNumber, type Row } from './rows';
 import { addTableSeries, findStatedUnit, reportSkippedRows, type Table } from './table';
 import { isInTableRange, isMostlyConsecutive, parseYear } from './years';
@@ -37,7 +37,7 @@ export function findTransposedHeaderIndex({ rows }: Table): number | null {
   }
   // Both axes count up, so one holds numeric IDs. The years are the named axis, or the longer one.
   const corner = getCell(header, 0);
-  const isWide = isYearName(corner) || isIndexName(corner) || isNumber(corner);
+  const isWide = isYearOrIndexName(corner) || isNumber(corner);
   return isWide || dataRows.length >= header.cells.length ? null : headerIndex;
 }
 
@@ -50,18 +50,26 @@ export function* readTransposedTable(
   const [header, ...rows] = table.rows.slice(headerIndex);
   if (!header) return;
   const years = header.cells.map(parseYearName);
-  const firstYearIndex = years.findIndex((year) => year !== null);
-  const error = findHeaderError(header, years, firstYearIndex);
-  if (error !== null) {
+  const invalidName = findInvalidYearName(header, years);
+  if (invalidName !== undefined) {
     const { lineNumber } = header;
-    result.errors.push({ code: 'invalidYear', token: error, lineNumber, seriesId: null });
+    result.errors.push({ code: 'invalidYear', token: invalidName, lineNumber, seriesId: null });
     return;
   }
 
-  const isDataRow = (row: Row) => row.cells.some((cell, i) => i >= firstYearIndex && cell !== '');
-  const dataRows = rows.filter(isDataRow);
-  reportSkippedRows([...titleRows, ...rows.filter((row) => !isDataRow(row))], result);
-  const idColumns = yield* findIdColumns(header.cells.slice(0, firstYearIndex), dataRows);
+  const isDataRow = (row: Row) =>
+    row.cells.some(
+      (cell, index) => years[index] !== null && !isMissingValue(cell) && /\d/.test(cell),
+    );
+  const dataRows: Row[] = [];
+  reportSkippedRows(titleRows, result);
+  for (const row of rows) {
+    if (isDataRow(row)) dataRows.push(row);
+    else reportSkippedRows([row], result);
+    yield;
+  }
+
+  const idColumns = yield* findIdColumns(header, dataRows);
   const idColumn = idColumns.find(({ name }) => name === table.idColumnName) ?? idColumns[0];
   result.idColumnNames = idColumns.map(({ name }) => name);
   const statedUnit = findStatedUnit(table, titleRows);
@@ -88,24 +96,25 @@ export function* readTransposedTable(
 }
 
 /** Returns a name between two years, or a mistyped year beside them. */
-function findHeaderError(header: Row, years: (number | null)[], firstYearIndex: number) {
+function findInvalidYearName(header: Row, years: (number | null)[]): string | undefined {
+  const firstYearIndex = years.findIndex((year) => year !== null);
   const lastYearIndex = years.findLastIndex((year) => year !== null);
-  const invalidName = header.cells.find(
+  return header.cells.find(
     (cell, index) =>
       years[index] === null &&
       (index > firstYearIndex && index < lastYearIndex ? cell !== '' : /^\d/.test(cell)),
   );
-  return invalidName ?? null;
 }
 
-/** Returns the leading columns, those with the most distinct values first. */
+/** Returns the columns that are not years, those with the most distinct values first. */
 function* findIdColumns(
-  names: string[],
+  header: Row,
   dataRows: Row[],
 ): Incremental<{ name: string; index: number }[]> {
   const columns = [];
-  for (const [index, name] of names.entries()) {
-    if (isYieldPoint(index)) yield;
+  for (const [index, name] of header.cells.entries()) {
+    if (parseYearName(name) !== null) continue;
+    yield;
     const cells = dataRows.map((row) => getCell(row, index)).filter((cell) => cell !== '');
     // A column without a name may hold row numbers, so a named one wins a tie.
     const rank = new Set(cells).size + (name === '' ? 0 : 0.5);

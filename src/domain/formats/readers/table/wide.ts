@@ -6,11 +6,12 @@ import { parseUnitName } from '../unit-names';
 import { isMissingValue, type WidthCell } from './cells';
 import {
   type ColumnName,
+  EXPORTED_YEAR_COLUMN_NAME,
   isChronologyName,
   isIndexName,
   isSampleDepthName,
   isWidthName,
-  isYearName,
+  isYearOrIndexName,
   parseColumnName,
 } from './column-names';
 import { getCell, isNumber } from './rows';
@@ -51,19 +52,18 @@ export function* readWideTable(
   }
 }
 
-function checkYears({ rows, columnNames, yearColumnIndex }: YearTable, result: ParseResult) {
+function checkYears(
+  { rows, columnNames, yearColumnIndex }: YearTable,
+  result: ParseResult,
+): boolean {
   const years = rows.map((row) => row.year);
   const name = columnNames[yearColumnIndex] ?? '';
   // Only a column that is named as years may be unsorted; others could hold widths.
-  const isNamed = isYearName(name) || isIndexName(name);
+  const isNamed = isYearOrIndexName(name);
   const orderedYears = isNamed
     ? [...new Set(years)].sort((first, second) => first - second)
     : years;
-  if (
-    orderedYears.length > 1 &&
-    !isMostlyConsecutive(orderedYears) &&
-    !(isNamed && years.length < 5)
-  ) {
+  if (orderedYears.length > 1 && !isMostlyConsecutive(orderedYears)) {
     result.errors.push(createNotYearColumnError(rows[0]));
     return false;
   }
@@ -119,11 +119,10 @@ function readColumn(
     return null;
   }
 
-  const isOnlySeries = table.columnNames.filter(Boolean).length <= 2;
-  const isGenericName = isOnlySeries && isWidthName(column.name) && !column.hasRelativeYears;
   const yearColumnName = table.columnNames[table.yearColumnIndex] ?? '';
+  const isExported = column.hasRelativeYears || yearColumnName === EXPORTED_YEAR_COLUMN_NAME;
   const fields = {
-    id: isGenericName ? null : column.name || null,
+    id: isWidthName(column.name) && !isExported ? null : column.name,
     lineNumber: firstCell.lineNumber,
     hasRelativeYears: column.hasRelativeYears || isIndexName(yearColumnName),
   };
@@ -133,7 +132,7 @@ function readColumn(
 /** True for row numbers, ring indices or years beside the year column. */
 function isCounterColumn(name: string, cells: WidthCell[]): boolean {
   return (
-    (name === '' || isIndexName(name) || isYearName(name)) &&
+    (name === '' || isYearOrIndexName(name)) &&
     isMostlyConsecutive(cells.map((cell) => parseYear(cell.token))) &&
     (name !== '' || cells[0]?.token === '0' || cells[0]?.token === '1')
   );

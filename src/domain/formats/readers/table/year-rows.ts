@@ -16,6 +16,7 @@ import { isInTableRange, parseYear } from './years';
 
 /** A first row this many years from the second holds numeric series IDs. */
 const HEADER_YEAR_DISTANCE = 10;
+const SUMMARY_LABEL_PATTERN = /^(total|sum|mean|average)\b/i;
 
 export type YearRow = Row & { year: number };
 
@@ -198,5 +199,6 @@ function* readYears(
 
 /** True for a note or a repeated header, and for a summary row such as "Mean, 1.2". */
 function isRemark(row: Row, yearCell: string): boolean {
-  return !hasNumber(row) || (/^\D+$/.test(yearCell) && !isMissingValue(yearCell));
+  const label = yearCell || (SUMMARY_LABEL_PATTERN.exec(getCell(row, 0))?.[0] ?? '');
+  return !hasNumber(row) || (/^\D+$/.test(label) && !isMissingValue(label));
 }

@@ -1,3 +1,4 @@
+import type { Incremental } from '../../../incremental';
 import { createSeries } from '../../create-series';
 import type { ParsedSeries, ParseResult } from '../../types';
 import { trimGapYears } from '../../validate-series';
@@ -8,9 +9,13 @@ import type { TucsonRecord } from './records';
 type YearRun = Pick<ParsedSeries, 'firstYear' | 'values'>;
 
 /** Merges the records of one ID: disjoint years form one series, overlapping years two. */
-export function mergeRecords(records: TucsonRecord[], result: ParseResult): ParsedSeries[] {
+export function* mergeRecords(
+  records: TucsonRecord[],
+  result: ParseResult,
+): Incremental<ParsedSeries[]> {
   const seriesList: ParsedSeries[] = [];
-  for (const record of resolveUnterminatedRecords(records, result)) {
+  for (const record of yield* resolveUnterminatedRecords(records, result)) {
+    yield;
     const series = convertRecord(record, result);
     const index = seriesList.findIndex((other) => canMerge(other, series));
     const earlierSeries = seriesList[index];
@@ -34,10 +39,14 @@ function hasOverlap(first: YearRun, second: YearRun): boolean {
   );
 }
 
-function resolveUnterminatedRecords(records: TucsonRecord[], result: ParseResult): TucsonRecord[] {
+/** Returns the records that remain once each unterminated one is joined, dropped or kept. */
+function* resolveUnterminatedRecords(
+  records: TucsonRecord[],
+  result: ParseResult,
+): Incremental<TucsonRecord[]> {
   const terminatedRecords = records.filter((record) => record.unit !== null);
-  return records.filter((record) => {
-    if (record.unit !== null) return true;
+  const keptRecords: TucsonRecord[] = [];
+  for (const record of records.filter(({ unit }) => unit === null)) {
     const location = { lineNumber: record.lineNumber, seriesId: record.id };
     const successor = terminatedRecords.find(
       (other) => other.firstYear === getYearAfterEnd(record),
@@ -46,15 +55,15 @@ function resolveUnterminatedRecords(records: TucsonRecord[], result: ParseResult
       successor.firstYear = record.firstYear;
       successor.lineNumber = Math.min(successor.lineNumber, record.lineNumber);
       successor.values = record.values.concat(successor.values);
-      return false;
-    }
-    if (terminatedRecords.some((other) => hasOverlap(other, record))) {
+    } else if (terminatedRecords.some((other) => hasOverlap(other, record))) {
       result.errors.push({ code: 'unterminatedDuplicate', ...location });
-      return false;
+    } else {
+      result.warnings.push({ code: 'missingTerminator', ...location });
+      keptRecords.push(record);
     }
-    result.warnings.push({ code: 'missingTerminator', ...location });
-    return true;
-  });
+    yield;
+  }
+  return terminatedRecords.concat(keptRecords);
 }
 
 /** 999 is a width only in a 0.001 mm record; dplR and dplPy also read it as a gap elsewhere. */

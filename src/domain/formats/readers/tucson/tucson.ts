@@ -1,4 +1,6 @@
 import type { Incremental } from '../../../incremental';
+import { MAXIMUM_SERIES_COUNT } from '../../limits';
+import { WHOLE_FILE } from '../../problems';
 import { isYieldPoint } from '../../source-lines';
 import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
 import {
@@ -36,9 +38,11 @@ function* readSeries({ lines }: SourceFile, result: ParseResult): Incremental<vo
     else recordsById.set(record.id, [record]);
   }
   for (const idRecords of recordsById.values()) {
-    if (idRecords.some((record) => record.hasError)) continue;
-    result.series.push(...mergeRecords(idRecords, result));
-    yield;
+    if (idRecords.length > MAXIMUM_SERIES_COUNT) {
+      result.errors.push({ code: 'tooManySeries', ...WHOLE_FILE });
+    } else if (!idRecords.some((record) => record.hasError)) {
+      result.series.push(...(yield* mergeRecords(idRecords, result)));
+    }
   }
   result.series.sort((first, second) => first.lineNumber - second.lineNumber);
 }
