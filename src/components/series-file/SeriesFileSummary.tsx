@@ -1,0 +1,42 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+
+import { fileFormatNames } from '@/core/i18n/formats';
+import { seriesFileStrings as strings } from '@/core/i18n/series-file';
+import type { SeriesFile } from '@/domain/import/series-file';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { ProblemList } from './ProblemList';
+import { Button } from '../controls/Button';
+import { Column, Row } from '../layout/Stack';
+
+type SeriesFileSummaryProps = { file: SeriesFile; onReplace: () => void };
+
+/** The name and format of a file that was read, and everything that its reader reported. */
+export function SeriesFileSummary({ file, onReplace }: SeriesFileSummaryProps): ReactElement {
+  const { format, series, errors, warnings } = file.result;
+  return (
+    <Column gap="md">
+      <Row gap="md">
+        <Icon icon={FileText} size="header" color="actionFill" />
+        <Column grow>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {file.source.name ?? strings.pastedText}
+          </AppText>
+          <AppText variant="detail" color="foregroundMuted">
+            {format && `${fileFormatNames[format]} · `}
+            {strings.seriesCount(series.length, errors.length)}
+          </AppText>
+        </Column>
+        <Button variant="text" label={strings.replace} onPress={onReplace} />
+      </Row>
+      <ProblemList tone="error" title={strings.errorsTitle(errors.length)} problems={errors} />
+      <ProblemList
+        tone="warning"
+        title={strings.warningsTitle(warnings.length)}
+        problems={warnings}
+      />
+    </Column>
+  );
+}
