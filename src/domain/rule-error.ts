@@ -10,6 +10,7 @@ export type RuleCode =
   | 'sampleChanged'
   | 'analysisOutdated'
   | 'masterChanged'
+  | 'siteDatingOutdated'
   | 'futureEndYear';
 
 /** A change that the record rules refuse. Thrown inside a transaction, it rolls that back. */
