@@ -1,0 +1,140 @@
+'worklet';
+
+import { averageTrees, standardizeTree } from '../chronology/build-chronologies';
+import { computeOverlap, MIN_OVERLAP_YEARS } from '../crossdating/overlap';
+import { computePositionStatistics } from '../crossdating/position-statistics';
+import type { PreparedMaster } from '../crossdating/prepare-master';
+import type { DateEstimate } from '../crossdating/types';
+import { type Cluster, getEndYear, getSpan, type PlacedSample } from './cluster';
+import type { MatchedCluster } from './form-groups';
+import { resolveGroupDate } from './group-date';
+import {
+  createMasterMatches,
+  type LibrarySearch,
+  placeReferenceMasters,
+  rankMastersAtYear,
+} from './library-match';
+import { assessMembers, type MemberFit } from './membership';
+import type { DateConflict, GroupMember, SampleProposal, SiteGroup } from './types';
+
+const GROUP_MATCH_COUNT = 10;
+const MEMBER_MATCH_COUNT = 3;
+
+export function findConflict({
+  sampleId,
+  acceptedEndYear,
+  estimate,
+}: SampleProposal): DateConflict | null {
+  return acceptedEndYear === null ||
+    estimate.endYear === null ||
+    acceptedEndYear === estimate.endYear
+    ? null
+    : { sampleId, acceptedEndYear, proposedEndYear: estimate.endYear };
+}
+
+/** The statistics of each member on the chronology of the others. */
+function computeFitStatistics(cluster: Cluster): GroupMember['fit'][] {
+  const trees = cluster.map(({ sample, startYear }) =>
+    standardizeTree([{ treeId: sample.id, firstYear: startYear, values: sample.widthsUm }])!,
+  );
+  return cluster.map((member, memberIndex) => {
+    const [best] = averageTrees(trees.filter((_, index) => index !== memberIndex))
+      .flatMap(
+        (others) =>
+          computePositionStatistics(member.sample.widthsUm, others, getEndYear(member)) ?? [],
+      )
+      .sort((first, second) => second.t - first.t);
+    return best ? { overlap: best.overlap, r: best.r, t: best.t, glk: best.glk } : null;
+  });
+}
+
+/** The group's estimate, moved by shiftYears to the member's last ring and limited by its fit. */
+function deriveMemberEstimate(
+  groupEstimate: DateEstimate,
+  shiftYears: number,
+  fit: MemberFit,
+): DateEstimate {
+  if (groupEstimate.endYear === null) return groupEstimate;
+  const estimate = {
+    ...groupEstimate,
+    endYear: groupEstimate.endYear + shiftYears,
+    alternativeEndYears: groupEstimate.alternativeEndYears.map((year) => year + shiftYears),
+    ringError: null,
+  };
+  if (fit.isReliable) return estimate;
+  return { ...estimate, confidence: 'low', reason: fit.ringError ? 'ringError' : 'weakEvidence' };
+}
+
+function createMemberProposal(
+  { sample }: PlacedSample,
+  estimate: DateEstimate,
+  rankedMasters: PreparedMaster[],
+  search: LibrarySearch,
+): SampleProposal {
+  const { endYear } = estimate;
+  const masters = rankedMasters
+    .filter(
+      (master) =>
+        endYear !== null &&
+        computeOverlap(sample.widthsUm.length, master, endYear).yearCount >= MIN_OVERLAP_YEARS,
+    )
+    .slice(0, MEMBER_MATCH_COUNT);
+  const supportingMasterIds = masters
+    .map((master) => master.id)
+    .filter((id) => estimate.supportingMasterIds.includes(id));
+  return {
+    sampleId: sample.id,
+    estimate: { ...estimate, supportingMasterIds },
+    matches: createMasterMatches(sample.widthsUm, endYear, masters, search.location),
+    acceptedEndYear: sample.acceptedDate?.endYear ?? null,
+  };
+}
+
+/** Dates a group by the library or its anchors, and derives the proposal of each member. */
+export function describeGroup(
+  { cluster, match }: MatchedCluster,
+  search: LibrarySearch,
+): SiteGroup {
+  const span = getSpan(cluster);
+  const fits = assessMembers(cluster, placeReferenceMasters(cluster, match));
+  const anchors = cluster.flatMap((member, index) => {
+    const { acceptedDate } = member.sample;
+    if (acceptedDate === null) return [];
+    const endYear = acceptedDate.endYear + span.endYear - getEndYear(member);
+    return { ...acceptedDate, endYear, isFitReliable: fits[index]!.isReliable };
+  });
+  const { estimate, basis } = resolveGroupDate(match.estimate, anchors);
+
+  const { indices } = match.chronology;
+  const rankedMasters =
+    estimate.endYear === null || estimate.endYear === match.estimate.endYear
+      ? match.rankedMasters
+      : rankMastersAtYear(indices, estimate.endYear, match.rankedMasters);
+  const fitStatistics = computeFitStatistics(cluster);
+  const members = cluster.map((member, index) => {
+    const fit = fits[index]!;
+    const memberEstimate = deriveMemberEstimate(estimate, getEndYear(member) - span.endYear, fit);
+    return {
+      ...createMemberProposal(member, memberEstimate, rankedMasters, search),
+      relativeStartYear: member.startYear - span.startYear + 1,
+      relativeEndYear: getEndYear(member) - span.startYear + 1,
+      fit: fitStatistics[index]!,
+      isFitReliable: fit.isReliable,
+    };
+  });
+  members.sort((first, second) => first.relativeEndYear - second.relativeEndYear);
+
+  const lastYear = basis === 'floating' ? indices.length : estimate.endYear!;
+  const bestMasters = rankedMasters.slice(0, GROUP_MATCH_COUNT);
+  return {
+    members,
+    chronology: { ...match.chronology, firstYear: lastYear - indices.length + 1, lastYear },
+    estimate,
+    basis,
+    matches: createMasterMatches(indices, estimate.endYear, bestMasters, search.location),
+    anchorSampleIds: members.flatMap((member) =>
+      member.acceptedEndYear === null ? [] : member.sampleId,
+    ),
+    conflicts: members.flatMap((member) => findConflict(member) ?? []),
+  };
+}

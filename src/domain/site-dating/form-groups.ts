@@ -1,0 +1,98 @@
+'worklet';
+
+import { type Cluster, sharesSample } from './cluster';
+import {
+  type LibraryMatch,
+  type LibrarySearch,
+  matchCluster,
+  placeReferenceMasters,
+} from './library-match';
+import {
+  addFittingClusters,
+  MIN_RELIABLE_SCORE,
+  MULTI_SAMPLE_SCORE_MARGIN,
+  removeMisfits,
+} from './membership';
+import { mergeClusters } from './merge-clusters';
+
+/** The alignment score at which two samples are averaged on trial, to be confirmed by the library. */
+const MIN_TRIAL_SCORE = -3;
+
+export type MatchedCluster = { cluster: Cluster; match: LibraryMatch };
+
+/**
+ * Firm clusters rest on alignments that need no confirmation. Trial clusters join them by weaker
+ * ones. Both minimum scores rise with the count of partners, among which one may match by chance.
+ */
+function findClusters(
+  singletons: readonly Cluster[],
+  onStep: (comparedCount: number) => void,
+): { firmClusters: Cluster[]; trialClusters: Cluster[] } {
+  const partnerPenalty = Math.log(singletons.length - 1);
+  const firmScore = MIN_RELIABLE_SCORE + partnerPenalty;
+  const firmClusters = mergeClusters(singletons, () => firmScore, onStep);
+  const mergedClusters = mergeClusters(
+    firmClusters,
+    (first, second) =>
+      first.length > 1 && second.length > 1
+        ? MIN_RELIABLE_SCORE + MULTI_SAMPLE_SCORE_MARGIN
+        : MIN_TRIAL_SCORE + partnerPenalty,
+    () => onStep(singletons.length),
+  );
+  return {
+    firmClusters,
+    trialClusters: mergedClusters.filter((cluster) => !firmClusters.includes(cluster)),
+  };
+}
+
+function hasSameMembers(first: Cluster, second: Cluster): boolean {
+  return first.length === second.length && first.every((member) => second.includes(member));
+}
+
+/** Drops the members that do not fit, then adds the free clusters that do. Null if one is left. */
+function reviseGroup(
+  { cluster, match }: MatchedCluster,
+  freeClusters: readonly Cluster[],
+  search: LibrarySearch,
+): MatchedCluster | null {
+  const masters = placeReferenceMasters(cluster, match);
+  const core = removeMisfits(cluster, masters);
+  const misfits = cluster.filter((member) => !core.includes(member)).map((member) => [member]);
+  const revised = addFittingClusters(core, masters, [...misfits, ...freeClusters]);
+  if (revised.length < 2) return null;
+  return {
+    cluster: revised,
+    match: hasSameMembers(revised, cluster) ? match : matchCluster(revised, search),
+  };
+}
+
+/**
+ * The groups of the samples, each with the library match of its chronology. A trial cluster
+ * counts only if the library dates it reliably; otherwise its firm parts stand alone.
+ */
+export function formGroups(
+  singletons: readonly Cluster[],
+  search: LibrarySearch,
+  onStep: (comparedCount: number) => void,
+): MatchedCluster[] {
+  if (singletons.length < 2) return [];
+  const { firmClusters, trialClusters } = findClusters(singletons, onStep);
+  const candidates = [...trialClusters, ...firmClusters]
+    .filter((cluster) => cluster.length > 1)
+    .sort((first, second) => second.length - first.length);
+
+  const groups: MatchedCluster[] = [];
+  const isFree = (cluster: Cluster): boolean =>
+    groups.every((group) => !sharesSample(group.cluster, cluster));
+  candidates.forEach((cluster) => {
+    if (!isFree(cluster)) return;
+    const match = matchCluster(cluster, search);
+    if (trialClusters.includes(cluster) && match.estimate.confidence !== 'high') return;
+    const freeClusters = firmClusters.filter(
+      (other) => isFree(other) && !sharesSample(other, cluster),
+    );
+    const group = reviseGroup({ cluster, match }, freeClusters, search);
+    if (group !== null) groups.push(group);
+  });
+  return groups.sort((first, second) => second.cluster.length - first.cluster.length);
+}
