@@ -1,9 +1,10 @@
 import createClient from 'openapi-fetch';
 
+import { runInTimeSlices } from '@/domain/incremental';
 import type { Master } from '@/domain/masters/master';
-import { parseMasterRecord } from '@/domain/masters/master-record';
 
 import type { paths } from './api.generated';
+import { PAGE_SIZE, parsePage } from './library-page';
 
 export type LibraryClient = {
   /** Versions are comparable only between responses from one address. */
@@ -13,18 +14,23 @@ export type LibraryClient = {
 };
 
 const TIMEOUT_MILLISECONDS = 10_000;
-const PAGE_SIZE = 100;
-/** About twenty times the largest page of the real library. */
-const MAXIMUM_PAGE_LENGTH = 16_000_000;
 const NOT_MODIFIED = 304;
 
-function parsePage(body: string): Master[] {
-  if (body.length > MAXIMUM_PAGE_LENGTH) {
-    throw new RangeError(`page has ${body.length} characters, limit is ${MAXIMUM_PAGE_LENGTH}`);
-  }
-  const records: unknown = JSON.parse(body);
-  if (!Array.isArray(records)) throw new TypeError('page must be a JSON array');
-  return records.map(parseMasterRecord);
+/** Rejects on time even if `request` ignores the signal, as a stalled body read may. */
+function withTimeout<T>(
+  request: (signal: AbortSignal) => Promise<T>,
+  timeoutMilliseconds: number,
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const controller = new AbortController();
+    const timer = setTimeout(() => {
+      reject(new Error(`no complete response within ${timeoutMilliseconds} ms`));
+      controller.abort();
+    }, timeoutMilliseconds);
+    request(controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 export function createHttpLibraryClient(
@@ -35,21 +41,14 @@ export function createHttpLibraryClient(
   return {
     address,
     async fetchMasters(since) {
-      // The timeout covers the body too, since a server may stall after its headers.
-      const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), timeoutMilliseconds);
-      try {
-        const { data, response } = await client.GET('/masters', {
-          params: { query: { since, limit: PAGE_SIZE } },
-          parseAs: 'text',
-          signal: controller.signal,
-        });
-        if (response.status === NOT_MODIFIED) return [];
-        if (!response.ok) throw new Error(`GET /masters returned status ${response.status}`);
-        return parsePage(data ?? '');
-      } finally {
-        clearTimeout(timer);
-      }
+      const params = { query: { since, limit: PAGE_SIZE } };
+      const { data, response } = await withTimeout(
+        (signal) => client.GET('/masters', { params, parseAs: 'text', signal }),
+        timeoutMilliseconds,
+      );
+      if (response.status === NOT_MODIFIED) return [];
+      if (!response.ok) throw new Error(`GET /masters returned status ${response.status}`);
+      return runInTimeSlices(parsePage(data ?? ''));
     },
   };
 }

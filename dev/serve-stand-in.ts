@@ -1,0 +1,27 @@
+/** Serves the two oak masters, with an optional fault, in place of the Django server. */
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
+import { LIBRARY_PATH } from '../scripts/library/read-library';
+import { exitWithError } from './environment';
+import { FAULTS, startLibraryStandIn } from './library-stand-in';
+
+const PORT = 8010;
+const MASTER_IDS = ['eu-oak-upper-danube', 'eu-oak-baltic-maritime'];
+
+const fault =
+  FAULTS.find((name) => name === (process.argv[2] ?? 'none')) ??
+  exitWithError(`Usage: npm run library-stand-in -- [${FAULTS.join('|')}]`);
+
+const records = gunzipSync(readFileSync(LIBRARY_PATH))
+  .toString()
+  .trimEnd()
+  .split('\n')
+  .map((line) => JSON.parse(line) as { id: string })
+  .filter(({ id }) => MASTER_IDS.includes(id))
+  .map((record, index) => ({ ...record, version: index + 1 }));
+
+void startLibraryStandIn(records, PORT).then((standIn) => {
+  standIn.fault = fault;
+  console.log(`Set EXPO_PUBLIC_LIBRARY_URL=${standIn.address} (fault: ${fault})`);
+});
