@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { ProjectsScreen as default } from '@/features/projects/ProjectsScreen';

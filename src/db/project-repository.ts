@@ -1,10 +1,17 @@
-import { desc, eq } from 'drizzle-orm';
+import { count, desc, eq, sql } from 'drizzle-orm';
 
 import { getCurrentTimestamp } from '@/core/clock';
 import type { Project, ProjectFields } from '@/domain/projects/project';
+import { RuleError } from '@/domain/rule-error';
 
 import type { Database, QueryContext } from './database';
 import { projects } from './schema/projects';
+import { samples } from './schema/samples';
+
+export type ProjectSummary = Pick<Project, 'id' | 'name' | 'siteName' | 'region' | 'archived'> & {
+  sampleCount: number;
+  finalizedCount: number;
+};
 
 export async function findProject({ orm }: QueryContext, id: string): Promise<Project | null> {
   return (await orm.select().from(projects).where(eq(projects.id, id)).get()) ?? null;
@@ -15,6 +22,25 @@ export function listProjects({ orm }: QueryContext, archived: boolean): Promise<
     .select()
     .from(projects)
     .where(eq(projects.archived, archived))
+    .orderBy(desc(projects.updatedAt));
+}
+
+/** Active and archived projects, most recently edited first. It reads no ring widths. */
+export function listProjectSummaries({ orm }: QueryContext): Promise<ProjectSummary[]> {
+  const { id, name, siteName, region, archived } = projects;
+  return orm
+    .select({
+      id,
+      name,
+      siteName,
+      region,
+      archived,
+      sampleCount: count(samples.projectId),
+      finalizedCount: count(sql`case when ${eq(samples.status, 'finalized')} then 1 end`),
+    })
+    .from(projects)
+    .leftJoin(samples, eq(samples.projectId, projects.id))
+    .groupBy(projects.id)
     .orderBy(desc(projects.updatedAt));
 }
 
@@ -36,12 +62,14 @@ export async function updateProject(
   id: string,
   changes: Partial<ProjectFields & Pick<Project, 'archived'>>,
 ): Promise<void> {
-  await database.runTransaction(({ orm }) =>
-    orm
+  await database.runTransaction(async ({ orm }) => {
+    const updatedRows = await orm
       .update(projects)
       .set({ ...changes, updatedAt: getCurrentTimestamp() })
-      .where(eq(projects.id, id)),
-  );
+      .where(eq(projects.id, id))
+      .returning({ id: projects.id });
+    if (updatedRows.length === 0) throw new RuleError('recordNotFound', `no project has id ${id}`);
+  });
 }
 
 /** Foreign keys cascade to the project's samples and analyses. */

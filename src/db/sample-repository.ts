@@ -1,9 +1,10 @@
-import { eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 
 import { getCurrentTimestamp } from '@/core/clock';
 import { RuleError } from '@/domain/rule-error';
 import type { NewSample, Sample, SampleMetadata } from '@/domain/samples/sample';
 import {
+  areWidthsEqual,
   assertEditable,
   assertValidRings,
   markFinalized,
@@ -18,12 +19,41 @@ import { requireSample, sampleColumns, toSampleRow, writeSample } from './sample
 import { analysisRuns } from './schema/analyses';
 import { samples } from './schema/samples';
 
-export function listProjectSamples({ orm }: QueryContext, projectId: string): Promise<Sample[]> {
+/** In the order of their sample IDs. Read in batches, since a project can hold thousands. */
+export async function listProjectSamples(
+  { orm }: QueryContext,
+  projectId: string,
+): Promise<Sample[]> {
+  const order = [samples.sampleIdKey, samples.sampleId];
+  const rows = await orm
+    .select({ id: samples.id })
+    .from(samples)
+    .where(eq(samples.projectId, projectId))
+    .orderBy(...order);
+
+  const projectSamples: Sample[] = [];
+  for (const ids of splitIntoBatches(rows.map(({ id }) => id))) {
+    const batch = await orm
+      .select(sampleColumns)
+      .from(samples)
+      .where(inArray(samples.id, ids))
+      .orderBy(...order);
+    projectSamples.push(...batch);
+  }
+  return projectSamples;
+}
+
+export function listRecentProjectSamples(
+  { orm }: QueryContext,
+  projectId: string,
+  limit: number,
+): Promise<Sample[]> {
   return orm
     .select(sampleColumns)
     .from(samples)
     .where(eq(samples.projectId, projectId))
-    .orderBy(samples.sampleIdKey);
+    .orderBy(desc(samples.updatedAt), samples.sampleIdKey)
+    .limit(limit);
 }
 
 export async function listSampleIds({ orm }: QueryContext, projectId: string): Promise<string[]> {
@@ -104,13 +134,16 @@ export function updateSampleMetadata(
   });
 }
 
+/** Unchanged widths write nothing, so the sample keeps its date. */
 export function updateSampleRings(
   database: Database,
   id: string,
   changes: RingChanges,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    await writeSample(transaction, replaceRings(await requireSample(transaction, id), changes));
+    const sample = await requireSample(transaction, id);
+    if (areWidthsEqual(sample.widthsUm, changes.widthsUm)) return;
+    await writeSample(transaction, replaceRings(sample, changes));
     await transaction.orm
       .update(analysisRuns)
       .set({ outdated: true })

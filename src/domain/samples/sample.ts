@@ -36,3 +36,7 @@ export type SampleMetadata = Pick<
 >;
 
 export type NewSample = SampleMetadata & Pick<Sample, 'unitSource' | 'widthsUm'>;
+
+export function computeLengthUm(widthsUm: readonly number[]): number {
+  return widthsUm.reduce((sum, widthUm) => sum + widthUm, 0);
+}

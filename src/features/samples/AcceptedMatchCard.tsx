@@ -1,0 +1,57 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { MatchBadge } from '@/components/feedback/Badges';
+import { Banner } from '@/components/feedback/Banner';
+import { StatisticRow } from '@/components/records/StatisticRow';
+import { commonStrings } from '@/core/i18n/common';
+import { formatPercentage, formatStatistic } from '@/core/i18n/format';
+import { sampleStrings } from '@/core/i18n/samples';
+import type { AcceptedMatch } from '@/db/sample-detail-repository';
+import { getMatchFlag } from '@/domain/crossdating/flags';
+
+import { RunLinkCard } from './RunLinkCard';
+
+const strings = sampleStrings.match;
+
+export function AcceptedMatchCard({ match }: { match: AcceptedMatch }): ReactElement {
+  const { candidate } = match;
+  const flag = getMatchFlag(candidate);
+  const title = (
+    <AppText variant="heading">
+      {match.masterName}
+      {match.isMasterRetired && (
+        <AppText variant="detail" color="foregroundMuted">
+          {` · ${commonStrings.masterRetired}`}
+        </AppText>
+      )}
+    </AppText>
+  );
+
+  return (
+    <RunLinkCard
+      runId={match.runId}
+      caption={strings.title}
+      title={title}
+      badge={flag && <MatchBadge flag={flag} />}
+    >
+      <StatisticRow
+        statistics={[
+          { label: strings.t, value: formatStatistic(candidate.t) },
+          { label: strings.r, value: formatStatistic(candidate.r) },
+          { label: strings.glk, value: formatPercentage(candidate.glk) },
+          { label: strings.overlap, value: strings.overlapValue(candidate.overlap) },
+        ]}
+      />
+      {match.method === 'siteChronology' && (
+        <AppText variant="detail" color="foregroundMuted">
+          {strings.siteChronology}
+        </AppText>
+      )}
+      {match.isUserJudgement && (
+        <Banner tone="warning" icon={UserCheck} message={strings.userJudgement} />
+      )}
+    </RunLinkCard>
+  );
+}

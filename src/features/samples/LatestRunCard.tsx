@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { ConfidenceBadge } from '@/components/feedback/Badges';
+import { sampleStrings } from '@/core/i18n/samples';
+import type { AnalysisRun } from '@/domain/analyses/analysis';
+import { formatYear } from '@/domain/years';
+
+import { RunLinkCard } from './RunLinkCard';
+
+const strings = sampleStrings.estimate;
+
+type LatestRunCardProps = { run: AnalysisRun; datedEndYear: number | null };
+
+/** Only a reliable year is shown here; any other needs the evidence of the results screen. */
+export function LatestRunCard({ run, datedEndYear }: LatestRunCardProps): ReactElement {
+  const { confidence, endYear, reason } = run.estimate;
+  const reliableEndYear = confidence === 'high' && !run.outdated ? endYear : null;
+
+  function describeRun(): string {
+    if (run.outdated) return strings.outdated;
+    if (reliableEndYear === null || datedEndYear === null) return strings.reasons[reason];
+    return reliableEndYear === datedEndYear ? strings.confirmsDate : strings.contradictsDate;
+  }
+
+  return (
+    <RunLinkCard
+      runId={run.id}
+      caption={strings.title}
+      badge={!run.outdated && <ConfidenceBadge confidence={confidence} />}
+      title={
+        reliableEndYear !== null && (
+          <AppText variant="title">{strings.endYear(formatYear(reliableEndYear))}</AppText>
+        )
+      }
+    >
+      <AppText variant="detail">{describeRun()}</AppText>
+    </RunLinkCard>
+  );
+}
