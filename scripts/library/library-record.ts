@@ -28,8 +28,8 @@ function computeMeanDegrees(degrees: number[]): number {
 }
 
 /**
- * One record a span. The longest span takes id and name unchanged; the others add their first
- * year, so that an ID does not depend on how many spans there are.
+ * One record a span. The longest span takes id unchanged; the others add their first year, so
+ * that an ID does not depend on how many spans there are.
  */
 export function createRecords(
   identity: { id: string; name: string; chronologyType: ChronologyType },
@@ -44,7 +44,10 @@ export function createRecords(
     const yearSlug = firstYear > 0 ? `${firstYear}` : `${1 - firstYear}bc`;
     return {
       id: isLongest ? identity.id : `${identity.id}-${yearSlug}`,
-      name: isLongest ? identity.name : `${identity.name}, ${formatYearSpan(firstYear, lastYear)}`,
+      name:
+        spans.length === 1
+          ? identity.name
+          : `${identity.name}, ${formatYearSpan(firstYear, lastYear)}`,
       species: genus,
       scientificName: sites.every((site) => site.species === species) ? species : `${genus} spp.`,
       region,

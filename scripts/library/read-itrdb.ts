@@ -28,8 +28,6 @@ const siteSchema = v.object({
   species: textSchema,
   latitude: numberSchema,
   longitude: numberSchema,
-  first_year: numberSchema,
-  last_year: numberSchema,
   investigators: textSchema,
   doi: textSchema,
 });
