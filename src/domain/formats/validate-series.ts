@@ -1,8 +1,8 @@
 import type { Incremental } from '../incremental';
-import { MAXIMUM_RING_COUNT } from '../samples/sample';
 import { MAXIMUM_ABSOLUTE_YEAR } from './limits';
 import type { ParseError, ParseWarning, ProblemLocation } from './problems';
 import type { ParsedSeries, ParseResult } from './types';
+import { MAXIMUM_RING_COUNT } from '../samples/sample';
 
 /** A run of this many zeros is more likely a gap or padding than missing rings. */
 const SUSPICIOUS_ZERO_RUN_LENGTH = 10;

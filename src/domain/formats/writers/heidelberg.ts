@@ -1,7 +1,7 @@
+import { type ExportSeries, FIRST_RELATIVE_YEAR } from './types';
 import type { Incremental } from '../../incremental';
 import { MICROMETRES_PER_UNIT } from '../../units';
 import { HEARTWOOD_BOUNDARY_COMMENT } from '../readers/heidelberg/header';
-import { type ExportSeries, FIRST_RELATIVE_YEAR } from './types';
 
 const VALUES_PER_LINE = 10;
 const FIELD_WIDTH = 6;

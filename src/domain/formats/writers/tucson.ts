@@ -1,12 +1,12 @@
 import type { Incremental } from '../../incremental';
 import { MAXIMUM_ABSOLUTE_YEAR } from '../limits';
-import { HUNDREDTHS_TERMINATOR, THOUSANDTHS_TERMINATOR } from '../readers/tucson/data-lines';
 import {
   type ExportSeries,
   FIRST_RELATIVE_YEAR,
   type WriteError,
   type WriteWarning,
 } from './types';
+import { HUNDREDTHS_TERMINATOR, THOUSANDTHS_TERMINATOR } from '../readers/tucson/data-lines';
 
 /** A six-digit width would touch the previous field. */
 export const MAXIMUM_TUCSON_WIDTH_UM = 99_999;

@@ -1,5 +1,6 @@
 import { unparse } from 'papaparse';
 
+import { type ExportSeries, FIRST_RELATIVE_YEAR } from './types';
 import type { Incremental } from '../../incremental';
 import { MICROMETRES_PER_UNIT } from '../../units';
 import {
@@ -7,7 +8,6 @@ import {
   FORMULA_PATTERN,
   UNDATED_LABEL,
 } from '../readers/table/column-names';
-import { type ExportSeries, FIRST_RELATIVE_YEAR } from './types';
 
 /** Writes a row for each year and a column in mm for each series, as dplR reads it. */
 export function* writeWideCsv(seriesList: readonly ExportSeries[]): Incremental<string> {

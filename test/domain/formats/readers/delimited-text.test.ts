@@ -82,6 +82,7 @@ describe('two columns', () => {
     ['an empty first column', ',year,width / ,1,1.25 / ,2,0.5 / ,3,2'],
     ['row numbers', '"","year","width" / "1",1,1.25 / "2",2,0.5 / "3",3,2'],
     ['a column of notes', 'year,width,note / 1,1.25,pith / 2,0.5, / 3,2,'],
+    ['earlywood and latewood', 'year,width,Earlywood / 1,1.25,1 / 2,0.5,0.2 / 3,2,1'],
     ['a summary row', 'year,width / 1,1.25 / 2,0.5 / 3,2 / Mean,1.25'],
     ['years with decimals', '1.0,1.25 / 2.0,5e-1 / 3.0,2'],
   ])('reads %s', (_, text) => {
@@ -138,6 +139,7 @@ describe('several series', () => {
   test.each([
     ['wide', 'Year,A,B / 1950,1,NA / 1951,5,4 / 1952,3,6'],
     ['wide with an empty corner and column', ',A,,B, / 1950,1,,, / 1951,5,,4, / 1952,3,,6,'],
+    ['wide after a column of text', 'Site,Year,A,B / X,1950,1, / X,1951,5,4 / X,1952,3,6'],
     ['wide with short rows', 'Year,A,B / 1950,1 / 1951,5,4 / 1952,3,6'],
     ['wide without a corner cell', 'A B / 1950 1 NA / 1951 5 4 / 1952 3 6'],
     ['transposed', 'site,core,1950,1951,1952 / X,A,1,5,3 / X,B,NA,4,6'],

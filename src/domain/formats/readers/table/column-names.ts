@@ -16,6 +16,7 @@ const ID_NAME_PATTERN =
   /^((series|sample|core|tree|radius|timber)([ _.]?(id|name|code|no|nr))?|id|name|code|keycode|tag|probe)$/i;
 const WIDTH_NAME_PATTERN =
   /^((total|tree)?[ _.-]?(ring)?[ _.-]?widths?|t?rwl?|values?|(jahr)?(ring)?breite|increment)?$/i;
+const OTHER_VARIABLE_NAME_PATTERN = /^((early|late)[ _.]?wood([ _.]?width)?|.*density)$/i;
 const SAMPLE_DEPTH_NAME_PATTERN = /^(num|samp(le)?[ _.]?depth|n[ _.]?(samples|series|trees))$/i;
 const CHRONOLOGY_NAME_PATTERN = /^(std|res|ars|trsgi|rwi|crn|chronology)$|[_.](std|res|ars)$/i;
 const UNIT_SUFFIX_PATTERN = new RegExp(
@@ -47,7 +48,7 @@ export function parseColumnName(cell: string): ColumnName {
 }
 
 export function isYearName(cell: string): boolean {
-  return YEAR_NAME_PATTERN.test(cell);
+  return YEAR_NAME_PATTERN.test(cell) && !UNIT_SUFFIX_PATTERN.test(cell);
 }
 
 export function isIndexName(cell: string): boolean {
@@ -69,6 +70,10 @@ export function isWidthName(name: string): boolean {
 
 export function isWidthColumnName(cell: string): boolean {
   return cell !== '' && isWidthName(parseColumnName(cell).name);
+}
+
+export function isOtherVariableName(name: string): boolean {
+  return OTHER_VARIABLE_NAME_PATTERN.test(name);
 }
 
 export function isSampleDepthName(cell: string): boolean {

@@ -1,7 +1,3 @@
-import type { Incremental } from '../../../incremental';
-import { WHOLE_FILE } from '../../problems';
-import { isYieldPoint } from '../../source-lines';
-import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
 import { detectDelimiter } from './delimiter';
 import { findIdColumnIndices, readLongTable } from './long';
 import { getFilledCells, isNumber, parseRows, type Row } from './rows';
@@ -10,6 +6,10 @@ import type { Table } from './table';
 import { findTransposedHeaderIndex, readTransposedTable } from './transposed';
 import { readWideTable } from './wide';
 import { readYearRows } from './year-rows';
+import type { Incremental } from '../../../incremental';
+import { WHOLE_FILE } from '../../problems';
+import { isYieldPoint } from '../../source-lines';
+import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
 
 /** "#N/A" and "#DIV/0!" are cells of a spreadsheet, not comments. */
 const COMMENT_PATTERN = /^\s*"?#(?!N\/A|NV\b|[A-Z/0]+[!?])/;

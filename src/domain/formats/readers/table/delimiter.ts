@@ -1,7 +1,7 @@
-import type { SourceLine } from '../../types';
 import { isYearOrIndexName } from './column-names';
 import { isNumber, splitLine } from './rows';
 import { isMostlyConsecutive } from './years';
+import type { SourceLine } from '../../types';
 
 /** In order of preference. */
 const DELIMITERS = ['\t', ';', '|', ',', ' '];

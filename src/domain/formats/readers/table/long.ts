@@ -1,11 +1,11 @@
-import type { Incremental } from '../../../incremental';
-import { isYieldPoint } from '../../source-lines';
-import type { ParseResult } from '../../types';
 import { isMissingValue, type WidthCell } from './cells';
 import { isIdName, isIndexName, isWidthColumnName, parseColumnName } from './column-names';
 import { getCell, isNumber } from './rows';
 import { addTableSeries, INSPECTED_ROW_COUNT } from './table';
 import type { YearTable } from './year-rows';
+import type { Incremental } from '../../../incremental';
+import { isYieldPoint } from '../../source-lines';
+import type { ParseResult } from '../../types';
 
 function getColumnIndices({ rows, yearColumnIndex }: YearTable): number[] {
   return [...(rows[0]?.cells.keys() ?? [])].filter((index) => index !== yearColumnIndex);
@@ -27,7 +27,8 @@ export function findIdColumnIndices(table: YearTable): number[] {
   );
   if (textIndex === undefined) return [];
   const hasRepeatedYears = new Set(table.rows.map((row) => row.year)).size < table.rows.length;
-  return textIndex < table.yearColumnIndex || hasRepeatedYears ? [textIndex] : [];
+  const isIdYearWidth = textIndex < table.yearColumnIndex && columnIndices.length === 2;
+  return isIdYearWidth || hasRepeatedYears ? [textIndex] : [];
 }
 
 export function* readLongTable(

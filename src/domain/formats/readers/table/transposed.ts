@@ -1,11 +1,10 @@
-import type { Incremental } from '../../../incremental';
-
-import type { ParseResult } from '../../types';
 import { isMissingValue } from './cells';
 import { isWidthName, isYearName, isYearOrIndexName, parseColumnName } from './column-names';
 import { getCell, isNumber, type Row } from './rows';
 import { addTableSeries, findStatedUnit, reportSkippedRows, type Table } from './table';
 import { isInTableRange, isMostlyConsecutive, parseYear } from './years';
+import type { Incremental } from '../../../incremental';
+import type { ParseResult } from '../../types';
 
 const MAXIMUM_TITLE_ROW_COUNT = 20;
 const MINIMUM_YEAR_COUNT = 3;

@@ -9,6 +9,7 @@ import {
   EXPORTED_YEAR_COLUMN_NAME,
   isChronologyName,
   isIndexName,
+  isOtherVariableName,
   isSampleDepthName,
   isWidthName,
   isYearOrIndexName,
@@ -22,7 +23,7 @@ import { isMostlyConsecutive, parseYear } from './years';
 /** "## name<tab>variable,material,error,unit,..." in the NOAA template. */
 const NOAA_VARIABLE_PATTERN = /^"?##\s*([^\s,;]+)[\s,;"]+([^,]*),[^,]*,[^,]*,([^,]*),/;
 
-type Column = ColumnName & { variable: string | null };
+type Column = ColumnName & { id: string | null; holdsRingWidths: boolean };
 
 /** Reads a table with a series in each column beside the years; two columns are the simplest case. */
 export function* readWideTable(
@@ -42,7 +43,7 @@ export function* readWideTable(
     yield;
     if (index === table.yearColumnIndex || index === depthColumnIndex) continue;
     const name = columnNames[index] ?? '';
-    const column = noaaColumns.get(name) ?? { ...parseColumnName(name), variable: null };
+    const column = noaaColumns.get(name) ?? parseColumn(name, table);
     const series = readColumn(table, index, column, result);
     if (series && isChronology) {
       series.isChronology = true;
@@ -88,16 +89,29 @@ function parseNoaaColumns(comments: SourceLine[]): Map<string, Column> {
     const [, name, variable = '', unitName = ''] = NOAA_VARIABLE_PATTERN.exec(text) ?? [];
     if (!name) continue;
     columns.set(name, {
-      name: name.replace(/_raw$/i, ''),
+      name,
+      id: name.replace(/_raw$/i, ''),
       micrometresPerUnit: parseUnitName(unitName),
       hasRelativeYears: false,
-      variable: /ring width|growth index/i.test(variable) ? null : variable,
+      holdsRingWidths: /ring width|growth index/i.test(variable),
     });
   }
   return columns;
 }
 
-/** `column.variable` is null for ring widths. */
+function parseColumn(cell: string, { columnNames, yearColumnIndex }: YearTable): Column {
+  const columnName = parseColumnName(cell);
+  const { name } = columnName;
+  const yearColumnName = columnNames[yearColumnIndex] ?? '';
+  const isExported = columnName.hasRelativeYears || yearColumnName === EXPORTED_YEAR_COLUMN_NAME;
+  return {
+    ...columnName,
+    id: isExported || !isWidthName(name) ? name : null,
+    holdsRingWidths: isExported || !isOtherVariableName(name),
+    hasRelativeYears: columnName.hasRelativeYears || isIndexName(yearColumnName),
+  };
+}
+
 function readColumn(
   table: YearTable,
   columnIndex: number,
@@ -112,20 +126,15 @@ function readColumn(
   const [firstCell] = cells;
   const lineNumber = firstCell?.lineNumber ?? table.headerLineNumber;
   if (!firstCell && column.name === '') return null;
-  if (firstCell && isCounterColumn(column.name, cells)) return null;
-  if (!firstCell || column.variable || !cells.some((cell) => isNumber(cell.token))) {
+  if (isCounterColumn(table.columnNames[columnIndex] ?? '', cells)) return null;
+  if (!firstCell || !column.holdsRingWidths || !cells.some((cell) => isNumber(cell.token))) {
     const token = column.name || (firstCell?.token ?? '');
     result.warnings.push({ code: 'skippedColumn', token, lineNumber, seriesId: null });
     return null;
   }
 
-  const yearColumnName = table.columnNames[table.yearColumnIndex] ?? '';
-  const isExported = column.hasRelativeYears || yearColumnName === EXPORTED_YEAR_COLUMN_NAME;
-  const fields = {
-    id: isWidthName(column.name) && !isExported ? null : column.name,
-    lineNumber: firstCell.lineNumber,
-    hasRelativeYears: column.hasRelativeYears || isIndexName(yearColumnName),
-  };
+  const { id, hasRelativeYears } = column;
+  const fields = { id, hasRelativeYears, lineNumber: firstCell.lineNumber };
   return addTableSeries(cells, column.micrometresPerUnit ?? table.statedUnit, fields, result);
 }
 

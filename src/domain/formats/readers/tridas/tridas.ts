@@ -1,9 +1,9 @@
+import { readSeriesElements } from './series-elements';
+import { parseXml } from './xml-elements';
 import type { Incremental } from '../../../incremental';
 import { WHOLE_FILE } from '../../problems';
 import { isYieldPoint } from '../../source-lines';
 import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
-import { readSeriesElements } from './series-elements';
-import { parseXml } from './xml-elements';
 
 /** Comments and CDATA match too, so that tags inside them are passed over. */
 const FRAGMENT_TAG_SOURCE = String.raw`<!--|<!\[CDATA\[|<(\/?)((?:[\w.-]+:)?(?:element|measurementSeries|derivedSeries))(?=[\s>])[^<>]*>`;

@@ -1,10 +1,10 @@
+import { HUNDREDTHS_TERMINATOR } from './data-lines';
+import type { TucsonRecord } from './records';
 import type { Incremental } from '../../../incremental';
 import { createSeries } from '../../create-series';
 import type { ParsedSeries, ParseResult } from '../../types';
 import { trimGapYears } from '../../validate-series';
 import { convertToMicrometres } from '../../widths';
-import { HUNDREDTHS_TERMINATOR } from './data-lines';
-import type { TucsonRecord } from './records';
 
 type YearRun = Pick<ParsedSeries, 'firstYear' | 'values'>;
 

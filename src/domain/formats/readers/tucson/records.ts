@@ -1,13 +1,13 @@
-import type { Incremental } from '../../../incremental';
-import type { WidthUnit } from '../../../units';
-import { isYieldPoint } from '../../source-lines';
-import type { ParseResult } from '../../types';
 import {
   type DataLine,
   HUNDREDTHS_TERMINATOR,
   isTerminator,
   THOUSANDTHS_TERMINATOR,
 } from './data-lines';
+import type { Incremental } from '../../../incremental';
+import type { WidthUnit } from '../../../units';
+import { isYieldPoint } from '../../source-lines';
+import type { ParseResult } from '../../types';
 
 /** Consecutive lines of one ID, up to a terminator. */
 export type TucsonRecord = {

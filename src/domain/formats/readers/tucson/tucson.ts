@@ -1,8 +1,3 @@
-import type { Incremental } from '../../../incremental';
-import { MAXIMUM_SERIES_COUNT } from '../../limits';
-import { WHOLE_FILE } from '../../problems';
-import { isYieldPoint } from '../../source-lines';
-import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
 import {
   createDataLine,
   type DataLine,
@@ -12,6 +7,11 @@ import {
 } from './data-lines';
 import { mergeRecords } from './merge-records';
 import { groupIntoRecords, isContinuedBy, type TucsonRecord } from './records';
+import type { Incremental } from '../../../incremental';
+import { MAXIMUM_SERIES_COUNT } from '../../limits';
+import { WHOLE_FILE } from '../../problems';
+import { isYieldPoint } from '../../source-lines';
+import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
 
 /** Tucson decadal format (.rwl). */
 export const tucsonReader: FormatReader = { format: 'tucson', matchesContent, readSeries };
