@@ -1,7 +1,11 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
 import { getCurrentTimestamp, getCurrentYear } from '@/core/clock';
-import { createAcceptance } from '@/domain/analyses/acceptance';
+import {
+  createAcceptance,
+  findAcceptanceBlocker,
+  getMasterStatus,
+} from '@/domain/analyses/acceptance';
 import type { Analysis, AnalysisRun } from '@/domain/analyses/analysis';
 import type { MasterMatch } from '@/domain/crossdating/types';
 import { RuleError } from '@/domain/rule-error';
@@ -101,11 +105,20 @@ export async function acceptDate(
   const analysis = await findAnalysis(transaction, analysisId);
   const run = analysis && (await findRun(transaction, analysis.runId));
   if (!run) throw new RuleError('recordNotFound', `no analysis has id ${analysisId}`);
-  if (endYear > getCurrentYear()) throw new RuleError('futureEndYear', `endYear is ${endYear}`);
 
   const sample = await requireSample(transaction, run.sampleId);
   const master = await findMaster(transaction, analysis.masterId);
-  const acceptance = createAcceptance(run, analysis, master, endYear, getCurrentTimestamp());
+  const blocker = findAcceptanceBlocker({
+    sample,
+    run,
+    masterStatus: getMasterStatus(analysis, master),
+    endYear,
+    currentYear: getCurrentYear(),
+  });
+  if (blocker) throw new RuleError(blocker, `endYear is ${endYear} in analysis ${analysisId}`);
+
+  // A deleted master is a blocker.
+  const acceptance = createAcceptance(run, master!, endYear, getCurrentTimestamp());
   await writeSample(transaction, markDated(sample, endYear, analysisId));
   await transaction.orm.update(analyses).set({ acceptance }).where(eq(analyses.id, analysisId));
 }

@@ -1,0 +1,60 @@
+import Activity from 'lucide-react-native/icons/activity';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { commonStrings } from '@/core/i18n/common';
+import { masterSelectionStrings as strings } from '@/core/i18n/master-selection';
+import type { CrossDateSetup } from '@/db/cross-date-repository';
+import type { SearchableMaster } from '@/domain/masters/master-search';
+
+import { AnalysisProgress } from './AnalysisProgress';
+import { SelectableMasterList } from './SelectableMasterList';
+import { SelectionControls } from './SelectionControls';
+import { useCrossDating } from './useCrossDating';
+import { useMasterSelection } from './useMasterSelection';
+
+type MasterSelectionFormProps = { setup: CrossDateSetup; masters: readonly SearchableMaster[] };
+
+export function MasterSelectionForm({ setup, masters }: MasterSelectionFormProps): ReactElement {
+  const selection = useMasterSelection(masters, setup);
+  const { state, start, cancel } = useCrossDating(setup);
+  const { selectedMasters, hiddenCount } = selection;
+
+  if (state.status === 'running') {
+    const { sampleId } = setup.sample;
+    return (
+      <>
+        <AnalysisProgress sampleId={sampleId} progress={state.progress} masters={selectedMasters} />
+        <ActionBar>
+          <Button variant="secondary" label={commonStrings.cancel} onPress={cancel} />
+        </ActionBar>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SelectableMasterList
+        selection={selection}
+        header={<SelectionControls setup={setup} selection={selection} />}
+      />
+      <ActionBar>
+        {state.status === 'failed' && <Banner tone="error" message={state.message} />}
+        {hiddenCount > 0 && (
+          <AppText variant="label" align="center" aria-live="polite">
+            {strings.hiddenSelection(hiddenCount)}
+          </AppText>
+        )}
+        <Button
+          icon={Activity}
+          label={strings.start(selectedMasters.length)}
+          disabled={selectedMasters.length === 0}
+          onPress={() => start(selectedMasters)}
+        />
+      </ActionBar>
+    </>
+  );
+}
