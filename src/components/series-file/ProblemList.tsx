@@ -1,22 +1,27 @@
 import { type ReactElement, useState } from 'react';
 
 import { seriesFileStrings as strings } from '@/core/i18n/series-file';
-import type { ParseError, ParseWarning } from '@/domain/formats/problems';
 
 import { AppText } from '../AppText';
 import { Banner } from '../feedback/Banner';
 
-type ProblemListProps = {
+type ProblemListProps<Problem> = {
   tone: 'error' | 'warning';
   title: string;
-  problems: readonly (ParseError | ParseWarning)[];
+  problems: readonly Problem[];
+  describeProblem: (problem: Problem) => string;
 };
 
 const COLLAPSED_COUNTS = { error: 3, warning: 1 };
 /** A file can have thousands of problems, too many to render in one step. */
 const PAGE_SIZE = 50;
 
-export function ProblemList({ tone, title, problems }: ProblemListProps): ReactElement | null {
+export function ProblemList<Problem>({
+  tone,
+  title,
+  problems,
+  describeProblem,
+}: ProblemListProps<Problem>): ReactElement | null {
   const collapsedCount = COLLAPSED_COUNTS[tone];
   const [visibleCount, setVisibleCount] = useState(collapsedCount);
   if (problems.length === 0) return null;
@@ -38,7 +43,7 @@ export function ProblemList({ tone, title, problems }: ProblemListProps): ReactE
     >
       {problems.slice(0, visibleCount).map((problem, index) => (
         <AppText key={index} variant="detail">
-          {strings.problem(problem)}
+          {describeProblem(problem)}
         </AppText>
       ))}
     </Banner>

@@ -10,7 +10,7 @@ import { loadSeriesFile, type SeriesFile } from '@/domain/import/series-file';
 
 import { AppText } from '../AppText';
 import { useAction } from '../useAction';
-import { ProblemList } from './ProblemList';
+import { ParseProblems } from './ParseProblems';
 import { Button } from '../controls/Button';
 import { TextField } from '../controls/TextField';
 import { CrossSection } from '../graphics/CrossSection';
@@ -31,21 +31,6 @@ type SeriesFileChooserProps = {
   onCancel: (() => void) | null;
 };
 
-function RefusedFileProblems({ file }: { file: SeriesFile }): ReactElement {
-  const { errors, warnings } = file.result;
-  const title = strings.notRead(file.source.name ?? strings.pastedText);
-  return (
-    <>
-      <ProblemList tone="error" title={title} problems={errors} />
-      <ProblemList
-        tone="warning"
-        title={strings.warningsTitle(warnings.length)}
-        problems={warnings}
-      />
-    </>
-  );
-}
-
 /** Takes a file from the device's picker or pasted text, and explains a file without any series. */
 export function SeriesFileChooser(props: SeriesFileChooserProps): ReactElement {
   const { title, message, text, setText, readPickedFile, readClipboard, onLoad, onCancel } = props;
@@ -61,7 +46,12 @@ export function SeriesFileChooser(props: SeriesFileChooserProps): ReactElement {
 
   return (
     <ScrollContent>
-      {refusedFile && <RefusedFileProblems file={refusedFile} />}
+      {refusedFile && (
+        <ParseProblems
+          result={refusedFile.result}
+          errorsTitle={strings.notRead(refusedFile.source.name ?? strings.pastedText)}
+        />
+      )}
       <Card>
         <CardSection style={styles.fileSection}>
           <Column gap="sm" align="center">

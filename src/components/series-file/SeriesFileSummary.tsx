@@ -7,7 +7,7 @@ import type { SeriesFile } from '@/domain/import/series-file';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { ProblemList } from './ProblemList';
+import { ParseProblems } from './ParseProblems';
 import { Button } from '../controls/Button';
 import { Column, Row } from '../layout/Stack';
 
@@ -15,7 +15,7 @@ type SeriesFileSummaryProps = { file: SeriesFile; onReplace: () => void };
 
 /** The name and format of a file that was read, and everything that its reader reported. */
 export function SeriesFileSummary({ file, onReplace }: SeriesFileSummaryProps): ReactElement {
-  const { format, series, errors, warnings } = file.result;
+  const { format, series, errors } = file.result;
   return (
     <Column gap="md">
       <Row gap="md">
@@ -31,12 +31,7 @@ export function SeriesFileSummary({ file, onReplace }: SeriesFileSummaryProps): 
         </Column>
         <Button variant="text" label={strings.replace} onPress={onReplace} />
       </Row>
-      <ProblemList tone="error" title={strings.errorsTitle(errors.length)} problems={errors} />
-      <ProblemList
-        tone="warning"
-        title={strings.warningsTitle(warnings.length)}
-        problems={warnings}
-      />
+      <ParseProblems result={file.result} errorsTitle={strings.errorsTitle(errors.length)} />
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { REGIONS } from '../region';
 import type { Master } from './master';
 
-const MAXIMUM_SAMPLE_DEPTH = 65_535;
+export const MAXIMUM_SAMPLE_DEPTH = 65_535;
 
 const integerSchema = v.pipe(v.number(), v.safeInteger());
 

@@ -1,0 +1,39 @@
+import { Zip, ZipDeflate } from 'fflate';
+
+import type { Incremental } from '../incremental';
+
+/** Bounds the time of one compression step. */
+const CHUNK_SIZE_BYTES = 16 * 1024;
+
+function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Uses fflate's synchronous streams: its asynchronous API needs workers, which Hermes lacks. */
+export function* createZipArchive(
+  files: readonly { name: string; bytes: Uint8Array }[],
+): Incremental<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const archive = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const { name, bytes } of files) {
+    const entry = new ZipDeflate(name);
+    archive.add(entry);
+    let offset = 0;
+    for (; offset + CHUNK_SIZE_BYTES < bytes.length; offset += CHUNK_SIZE_BYTES) {
+      entry.push(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES));
+      yield;
+    }
+    entry.push(bytes.subarray(offset), true);
+  }
+  archive.end();
+  return concatenateBytes(chunks);
+}
