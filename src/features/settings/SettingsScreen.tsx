@@ -17,6 +17,7 @@ import { SPACING } from '@/core/theme/dimensions';
 import { REGIONS } from '@/domain/region';
 import { useSettings } from '@/stores/useSettings';
 
+import { BackupCard } from './BackupCard';
 import { ContrastSelector } from './ContrastSelector';
 import { LibraryRefreshRow } from './LibraryRefreshRow';
 import { ReminderCard } from './ReminderCard';
@@ -73,6 +74,7 @@ export function SettingsScreen(): ReactElement {
         <Card>
           <LibraryRefreshRow />
         </Card>
+        <BackupCard />
         <Card>
           <ListRow title={strings.about} onPress={() => router.push('/about')} />
         </Card>
