@@ -18,6 +18,14 @@ export type ArchiveFilters = {
   activeProjectsOnly: boolean;
 };
 
+export const NO_FILTERS: ArchiveFilters = {
+  sampleIdPrefix: '',
+  speciesKey: null,
+  siteKey: null,
+  status: null,
+  activeProjectsOnly: false,
+};
+
 export type ArchiveOrder = 'newest' | 'oldest';
 
 export type ArchiveEntry = {

@@ -1,16 +1,8 @@
 import { acceptDate } from '@/db/analysis-repository';
-import { listArchivePage } from '@/db/archive-repository';
+import { listArchivePage, NO_FILTERS } from '@/db/archive-repository';
 import { createTestDatabase } from '@test/support/database';
 import { buildMaster } from '@test/support/records';
 import { seedRun, seedSample } from '@test/support/seed';
-
-const NO_FILTERS = {
-  sampleIdPrefix: '',
-  speciesKey: null,
-  siteKey: null,
-  status: null,
-  activeProjectsOnly: false,
-};
 
 async function searchSampleIds(sampleIds, sampleIdPrefix) {
   const database = await createTestDatabase();

@@ -1,23 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { DatabaseSync } from 'node:sqlite';
 
 import { openDatabase } from '@/db/open-database';
 import type { SqlConnection } from '@/db/sql-connection';
 
+import { openNodeConnection } from '../../scripts/node-connection';
+
 /** A real in-memory SQLite database whose statements can be made to fail. */
 export function createTestConnection() {
-  const sqlite = new DatabaseSync(':memory:');
+  const sqlite = openNodeConnection();
   let failure: { pattern: RegExp; successCount: number } | null = null;
 
   const connection: SqlConnection = {
-    executeScript: async (sql) => sqlite.exec(sql),
+    executeScript: sqlite.executeScript,
     async executeQuery(sql, parameters) {
       if (failure?.pattern.test(sql) && failure.successCount-- <= 0) {
         throw new Error('database or disk is full');
       }
-      const statement = sqlite.prepare(sql);
-      statement.setReturnArrays(true);
-      return statement.all(...parameters) as unknown as unknown[][];
+      return sqlite.executeQuery(sql, parameters);
     },
   };
 

@@ -11,10 +11,11 @@ import { ScreenContainer } from '@/components/layout/ScreenContainer';
 import { TabHeader } from '@/components/layout/ScreenHeader';
 import { archiveStrings as strings } from '@/core/i18n/archive';
 import { commonStrings } from '@/core/i18n/common';
+import { NO_FILTERS } from '@/db/archive-repository';
 
 import { ArchiveFilterBar } from './ArchiveFilterBar';
 import { ArchiveList } from './ArchiveList';
-import { type ArchiveData, NO_FILTERS, useArchive } from './useArchive';
+import { type ArchiveData, useArchive } from './useArchive';
 
 export function ArchiveScreen({ presetName }: { presetName: string | undefined }): ReactElement {
   const { query, filters, order, setFilters, toggleOrder, loadNextPage } = useArchive(presetName);

@@ -9,17 +9,10 @@ import {
   type ArchiveOrder,
   countArchiveEntries,
   listArchivePage,
+  NO_FILTERS,
 } from '@/db/archive-repository';
 import type { Database } from '@/db/database';
 import { useQuery } from '@/stores/useQuery';
-
-export const NO_FILTERS: ArchiveFilters = {
-  sampleIdPrefix: '',
-  speciesKey: null,
-  siteKey: null,
-  status: null,
-  activeProjectsOnly: false,
-};
 
 /** The filters that the Dashboard counters request. */
 const PRESET_FILTERS = new Map<string | undefined, ArchiveFilters>([
