@@ -22,3 +22,16 @@ export async function runInTimeSlices<T>(task: Incremental<T>): Promise<T> {
   }
   return step.value;
 }
+
+/** Maps the items, and may pause after each. */
+export function* mapIncrementally<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Result,
+): Incremental<Result[]> {
+  const results: Result[] = [];
+  for (const [index, item] of items.entries()) {
+    results.push(mapItem(item, index));
+    yield;
+  }
+  return results;
+}

@@ -2,7 +2,7 @@ import type { Candidate, MatchFlag } from './types';
 
 const STRONG_MIN_T = 4;
 const STRONG_MIN_GLK = 60;
-const WEAK_MIN_T = 3.5;
+export const WEAK_MIN_T = 3.5;
 const UNAMBIGUOUS_MIN_T_MARGIN = 1;
 
 /** A t of 4 or more with a sign agreement under 60% has no flag. */
