@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import type { Region } from '@/domain/region';
 
@@ -31,9 +31,12 @@ export function useLibraryFilter(
     if (requestsFavorites) setFilter({ ...EMPTY_FILTER, favoritesOnly: true });
   }
 
-  useEffect(() => {
-    if (requestsFavorites) router.setParams({ filter: undefined });
-  }, [requestsFavorites]);
+  // A plain effect would run before the router is ready when a link opens the app here.
+  useFocusEffect(
+    useCallback(() => {
+      if (requestsFavorites) router.setParams({ filter: undefined });
+    }, [requestsFavorites]),
+  );
 
   return [filter, (changes) => setFilter((current) => ({ ...current, ...changes }))];
 }
