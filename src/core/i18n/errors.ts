@@ -19,6 +19,7 @@ const ruleMessages: Record<RuleCode, string> = {
 export const errorStrings = {
   rules: ruleMessages,
   saveFailed: 'That could not be saved, and nothing was changed. Check free storage and try again.',
+  invalidFields: 'Check the marked fields.',
   loadFailed: { title: 'This could not be loaded', message: 'Your records are unchanged.' },
   recordMissing: { title: 'Not found', message: 'This record has been deleted.' },
   routeMissing: {

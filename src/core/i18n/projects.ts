@@ -1,8 +1,8 @@
+import type { Project } from '@/domain/projects/project';
 import {
   MAXIMUM_PROJECT_NAME_LENGTH,
   type ProjectErrorCode,
 } from '@/domain/projects/project-draft';
-import type { Project } from '@/domain/projects/project';
 import type { Coordinates } from '@/domain/region';
 
 import { commonStrings } from './common';

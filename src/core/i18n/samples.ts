@@ -28,7 +28,7 @@ export const sampleStrings = {
     outdated: 'The rings were edited after this analysis, so its result no longer applies.',
     reasons: {
       clearMatch: 'Review the results to accept this date.',
-      ringError: 'A ring may be missing or counted twice. The results show where to look.',
+      ringError: 'The ring count may be off by one, and the year with it. Review the results.',
       competingYears: 'Several years fit about equally well. Review the results.',
       weakEvidence: 'The match is too weak to date this sample. The results say what to try next.',
       noOverlap: 'The sample does not overlap the chosen masters by 30 years.',

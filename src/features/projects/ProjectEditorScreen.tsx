@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { Button } from '@/components/controls/Button';
 import { QueryScreen } from '@/components/feedback/QueryView';
 import { useDiscardGuard } from '@/components/feedback/useDiscardGuard';
-import { ActionBar } from '@/components/layout/ActionBar';
+import { SaveBar } from '@/components/layout/SaveBar';
 import { ScreenContainer, ScrollContent } from '@/components/layout/ScreenContainer';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useAction } from '@/components/useAction';
@@ -43,9 +42,12 @@ function ProjectForm({ project, returnsToCaller }: ProjectFormProps): ReactEleme
     <ScreenContainer
       header={<ScreenHeader isModal title={project ? strings.editTitle : strings.newTitle} />}
       footer={
-        <ActionBar>
-          <Button label={strings.save} isPending={save.isPending} onPress={save.run} />
-        </ActionBar>
+        <SaveBar
+          label={strings.save}
+          hasErrors={showsErrors && !fields}
+          isPending={save.isPending}
+          onPress={save.run}
+        />
       }
     >
       <ScrollContent>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TextField } from '@/components/controls/TextField';
 import { Column } from '@/components/layout/Stack';
 import { LocationFields } from '@/components/records/LocationFields';
+import { SapwoodModelField } from '@/components/records/SapwoodModelField';
 import { projectStrings } from '@/core/i18n/projects';
 import {
   getDraftLocation,
@@ -11,7 +12,6 @@ import {
 } from '@/domain/projects/project-draft';
 
 const strings = projectStrings.editor;
-
 
 type ProjectFormFieldsProps = {
   draft: ProjectDraft;

@@ -17,9 +17,9 @@ import { errorStrings } from '@/core/i18n/errors';
 import { ringEditorStrings as strings } from '@/core/i18n/ring-editor';
 import { updateSampleRings } from '@/db/sample-repository';
 import { findSample } from '@/db/sample-rows';
+import { parseWholeNumberInput } from '@/domain/decimal-input';
 import type { Sample } from '@/domain/samples/sample';
 import { areWidthsEqual } from '@/domain/samples/sample-rules';
-import { parseWholeNumberInput } from '@/domain/decimal-input';
 import { useAppState } from '@/stores/app-context';
 import { useQuery } from '@/stores/useQuery';
 

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { ConfidenceBadge } from '@/components/feedback/Badges';
+import { Banner } from '@/components/feedback/Banner';
+import { dateEstimateStrings } from '@/core/i18n/date-estimate';
 import { sampleStrings } from '@/core/i18n/samples';
 import type { AnalysisRun } from '@/domain/analyses/analysis';
 import { formatYear } from '@/domain/years';
@@ -14,7 +16,7 @@ type LatestRunCardProps = { run: AnalysisRun; datedEndYear: number | null };
 
 /** Only a reliable year is shown here; any other needs the evidence of the results screen. */
 export function LatestRunCard({ run, datedEndYear }: LatestRunCardProps): ReactElement {
-  const { confidence, endYear, reason } = run.estimate;
+  const { confidence, endYear, reason, ringError } = run.estimate;
   const reliableEndYear = confidence === 'high' && !run.outdated ? endYear : null;
 
   function describeRun(): string {
@@ -35,6 +37,9 @@ export function LatestRunCard({ run, datedEndYear }: LatestRunCardProps): ReactE
       }
     >
       <AppText variant="detail">{describeRun()}</AppText>
+      {ringError && !run.outdated && (
+        <Banner tone="warning" title={dateEstimateStrings.ringErrorTitle(ringError)} />
+      )}
     </RunLinkCard>
   );
 }

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { QueryScreen } from '@/components/feedback/QueryView';
 import { useDiscardGuard } from '@/components/feedback/useDiscardGuard';
-import { ActionBar } from '@/components/layout/ActionBar';
+import { SaveBar } from '@/components/layout/SaveBar';
 import { ScreenContainer, ScrollContent } from '@/components/layout/ScreenContainer';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useAction } from '@/components/useAction';
@@ -52,14 +51,13 @@ function SampleForm({ sample, otherSampleIds }: SampleFormProps): ReactElement {
         <ScreenHeader isModal title={strings.actions.editMetadata} subtitle={sample.sampleId} />
       }
       footer={
-        <ActionBar>
-          <Button
-            label={strings.editor.save}
-            disabled={isFinalized}
-            isPending={save.isPending}
-            onPress={save.run}
-          />
-        </ActionBar>
+        <SaveBar
+          label={strings.editor.save}
+          hasErrors={showsErrors && !metadata}
+          disabled={isFinalized}
+          isPending={save.isPending}
+          onPress={save.run}
+        />
       }
     >
       <ScrollContent>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import Share from 'lucide-react-native/icons/share';
-import type { LucideIcon } from 'lucide-react-native';
 
 import { sampleStrings } from '@/core/i18n/samples';
 
