@@ -106,6 +106,7 @@ export const crossDateStrings = {
     probability: (p: number): string =>
       p < SMALLEST_SHOWN_PROBABILITY ? `< ${SMALLEST_SHOWN_PROBABILITY}` : p.toFixed(4),
     explain: 'What do these numbers mean?',
+    citation: 'Citation',
     explanations: [
       {
         term: 't',

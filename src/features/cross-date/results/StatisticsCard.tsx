@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -17,9 +17,24 @@ type StatisticsCardProps = { widthsUm: readonly number[]; table: MasterTable; en
 
 const strings = crossDateStrings.statistics;
 
-/** The statistics that the table lacks, and what each statistic means. */
+function Disclosure(props: PropsWithChildren<{ title: string; detail?: string }>): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={props.title}
+        detail={props.detail}
+        aria-expanded={isExpanded}
+        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="foregroundMuted" />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && <CardSection style={{ paddingTop: 0 }}>{props.children}</CardSection>}
+    </>
+  );
+}
+
+/** The statistics that the table lacks, what each statistic means, and the master's citation. */
 export function StatisticsCard({ widthsUm, table, endYear }: StatisticsCardProps): ReactElement {
-  const [isExplained, setIsExplained] = useState(false);
   const series = getOverlaySeries(table, endYear);
   const statistics = series && computePositionStatistics(widthsUm, series, endYear);
   return (
@@ -41,23 +56,25 @@ export function StatisticsCard({ widthsUm, table, endYear }: StatisticsCardProps
           <Divider />
         </>
       )}
-      <ListRow
-        title={strings.explain}
-        aria-expanded={isExplained}
-        trailing={<Icon icon={isExplained ? ChevronUp : ChevronDown} color="foregroundMuted" />}
-        onPress={() => setIsExplained(!isExplained)}
-      />
-      {isExplained && (
-        <CardSection style={{ paddingTop: 0 }}>
-          {strings.explanations.map(({ term, text }) => (
-            <Column key={term} accessible>
-              <AppText variant="label">{term}</AppText>
-              <AppText variant="detail" color="foregroundMuted">
-                {text}
-              </AppText>
-            </Column>
-          ))}
-        </CardSection>
+      <Disclosure title={strings.explain}>
+        {strings.explanations.map(({ term, text }) => (
+          <Column key={term} accessible>
+            <AppText variant="label">{term}</AppText>
+            <AppText variant="detail" color="foregroundMuted">
+              {text}
+            </AppText>
+          </Column>
+        ))}
+      </Disclosure>
+      {table.masterSourceText !== '' && (
+        <>
+          <Divider />
+          <Disclosure title={strings.citation} detail={table.masterName}>
+            <AppText variant="detail" selectable>
+              {table.masterSourceText}
+            </AppText>
+          </Disclosure>
+        </>
       )}
     </Card>
   );

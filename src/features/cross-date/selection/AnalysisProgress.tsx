@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/controls/Button';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { CrossSection } from '@/components/graphics/CrossSection';
 import { Column, Row } from '@/components/layout/Stack';
+import { commonStrings } from '@/core/i18n/common';
 import { masterSelectionStrings as strings } from '@/core/i18n/master-selection';
 import { SPACING } from '@/core/theme/dimensions';
 import type { Progress } from '@/domain/crossdating/types';
@@ -14,8 +16,10 @@ type AnalysisProgressProps = {
   sampleId: string;
   progress: Progress;
   masters: readonly MasterSummary[];
+  onCancel: () => void;
 };
 
+/** Cancel is not at the bottom, where the second tap of a double tap on Cross-date lands. */
 export function AnalysisProgress(props: AnalysisProgressProps): ReactElement {
   const { completedCount, totalCount, masterId } = props.progress;
   const masterName = props.masters.find(({ id }) => id === masterId)?.name;
@@ -36,6 +40,7 @@ export function AnalysisProgress(props: AnalysisProgressProps): ReactElement {
         </Column>
         <AppText variant="label">{strings.progressCount(completedCount, totalCount)}</AppText>
       </Row>
+      <Button variant="secondary" label={commonStrings.cancel} onPress={props.onCancel} />
     </ScrollView>
   );
 }

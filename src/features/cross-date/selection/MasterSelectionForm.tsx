@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { ActionBar } from '@/components/layout/ActionBar';
-import { commonStrings } from '@/core/i18n/common';
 import { masterSelectionStrings as strings } from '@/core/i18n/master-selection';
 import type { CrossDateSetup } from '@/db/cross-date-repository';
 import type { SearchableMaster } from '@/domain/masters/master-search';
@@ -24,14 +23,13 @@ export function MasterSelectionForm({ setup, masters }: MasterSelectionFormProps
   const { selectedMasters, hiddenCount } = selection;
 
   if (state.status === 'running') {
-    const { sampleId } = setup.sample;
     return (
-      <>
-        <AnalysisProgress sampleId={sampleId} progress={state.progress} masters={selectedMasters} />
-        <ActionBar>
-          <Button variant="secondary" label={commonStrings.cancel} onPress={cancel} />
-        </ActionBar>
-      </>
+      <AnalysisProgress
+        sampleId={setup.sample.sampleId}
+        progress={state.progress}
+        masters={selectedMasters}
+        onCancel={cancel}
+      />
     );
   }
 
@@ -52,7 +50,7 @@ export function MasterSelectionForm({ setup, masters }: MasterSelectionFormProps
           icon={Activity}
           label={strings.start(selectedMasters.length)}
           disabled={selectedMasters.length === 0}
-          onPress={() => start(selectedMasters)}
+          onPress={() => void start(selectedMasters)}
         />
       </ActionBar>
     </>
