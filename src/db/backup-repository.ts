@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
-import type { SelectedFieldsFlat, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { SelectedFieldsFlat, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { type BackupHeader, createBackupWriter } from '@/domain/backup/backup-file';
 import { createRecordIndex, indexAnalysis, type RecordIndex } from '@/domain/backup/record-index';

@@ -10,7 +10,7 @@ import { buildNewSample, buildProjectFields } from './records';
 
 const TIMESTAMP = '2027-01-08T12:00:00.000Z';
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   contrast: 'standard',
   defaultRegion: 'EU',
   favoritesFirst: false,

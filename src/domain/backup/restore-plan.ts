@@ -1,7 +1,7 @@
 import type { Incremental } from '../incremental';
-import type { Sample } from '../samples/sample';
 import { getLabelKey, type RecordIndex } from './record-index';
 import type { RecordCounts } from './record-schemas';
+import type { Sample } from '../samples/sample';
 
 /** A record that the backup and the device both hold, with different contents. */
 export type Conflict = {

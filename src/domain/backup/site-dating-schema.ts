@@ -1,7 +1,5 @@
 import * as v from 'valibot';
 
-import type { SiteDatingRequest, SiteGroup } from '../site-dating/types';
-import type { SiteDating } from '../site-review/site-dating';
 import {
   candidatesSchema,
   createArraySchema,
@@ -14,6 +12,8 @@ import {
   numbersSchema,
   timestampSchema,
 } from './schema-parts';
+import type { SiteDatingRequest, SiteGroup } from '../site-dating/types';
+import type { SiteDating } from '../site-review/site-dating';
 
 const siteSampleSchema = v.object({
   id: idSchema,

@@ -6,20 +6,21 @@ import { SearchField } from '@/components/controls/SearchField';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { SelectField } from '@/components/controls/SelectField';
 import { Column, Row } from '@/components/layout/Stack';
+import { REGION_OPTIONS } from '@/components/records/region-options';
 import { commonStrings } from '@/core/i18n/common';
 import { libraryStrings as strings } from '@/core/i18n/library';
 import { useLargeText } from '@/core/theme/useLargeText';
 import type { MasterSummary } from '@/domain/masters/master';
 import { getCommonName } from '@/domain/masters/species';
-import { type Region, REGIONS } from '@/domain/region';
+import type { Region } from '@/domain/region';
 
 import type { LibraryFilter } from './useLibraryFilter';
 
 const SPECIES_FIELD_WIDTH = 134;
 
-const REGION_OPTIONS: Option<Region | ''>[] = [
+const REGION_FILTER_OPTIONS: Option<Region | ''>[] = [
   { value: '', label: commonStrings.all },
-  ...REGIONS.map((value) => ({ value, label: commonStrings.regions[value] })),
+  ...REGION_OPTIONS,
 ];
 
 function listSpeciesOptions(masters: readonly MasterSummary[]): Option<string>[] {
@@ -62,7 +63,7 @@ export function FilterControls({ masters, filter, onChange }: FilterControlsProp
       </Fields>
       <SegmentedControl
         label={strings.region}
-        options={REGION_OPTIONS}
+        options={REGION_FILTER_OPTIONS}
         value={filter.region ?? ''}
         onChange={(region) => onChange({ region: region || null })}
       />

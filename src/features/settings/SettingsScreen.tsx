@@ -11,10 +11,10 @@ import { ListRow } from '@/components/layout/ListRow';
 import { ScreenContainer, ScrollContent } from '@/components/layout/ScreenContainer';
 import { TabHeader } from '@/components/layout/ScreenHeader';
 import { Column, Row } from '@/components/layout/Stack';
+import { REGION_OPTIONS } from '@/components/records/region-options';
 import { commonStrings } from '@/core/i18n/common';
 import { settingsStrings as strings } from '@/core/i18n/settings';
 import { SPACING } from '@/core/theme/dimensions';
-import { REGIONS } from '@/domain/region';
 import { useSettings } from '@/stores/useSettings';
 
 import { BackupCard } from './BackupCard';
@@ -22,8 +22,6 @@ import { ContrastSelector } from './ContrastSelector';
 import { LibraryRefreshRow } from './LibraryRefreshRow';
 import { ReminderCard } from './ReminderCard';
 import { useSaveSettings } from './useSaveSettings';
-
-const REGION_OPTIONS = REGIONS.map((value) => ({ value, label: commonStrings.regions[value] }));
 
 function PrivacyNote(): ReactElement {
   return (

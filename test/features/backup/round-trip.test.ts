@@ -4,7 +4,7 @@ import { gunzipSync } from 'node:zlib';
 import { createOwnMaster } from '@/db/own-master-repository';
 import { updateProject } from '@/db/project-repository';
 import { finalizeSample, updateSampleRings } from '@/db/sample-repository';
-import { listSiteSamples, saveSiteDating } from '@/db/site-dating-repository';
+import { findSiteDating, listSiteSamples, saveSiteDating } from '@/db/site-dating-repository';
 import { prepareMaster } from '@/domain/crossdating/prepare-master';
 import type { Project, ProjectFields } from '@/domain/projects/project';
 import { REGIONS } from '@/domain/region';
@@ -190,6 +190,30 @@ test('restores a site dating with a group and an ungrouped sample', async () => 
   expect([genera[0]!.groups.length, genera[0]!.ungroupedSamples.length]).toEqual([1, 1]);
   expect(await target.dumpState()).toEqual(await source.dumpState());
 });
+
+test.each([
+  [false, 2],
+  [true, 1],
+])(
+  'a later site dating with replacesConflicts %s has libraryVersion %i',
+  async (replacesConflicts, expectedVersion) => {
+    const installation = await createInstallation();
+    const { database } = installation;
+    const project = await seedProject(database);
+    await seedSiteDating(installation, project);
+    const bytes = await installation.createFile();
+    const dating = (await findSiteDating(database, project.id))!;
+    await saveSiteDating(database, {
+      ...dating,
+      createdAt: '2027-02-01T00:00:00.000Z',
+      libraryVersion: 2,
+    });
+
+    await installation.restoreFile(bytes, { replacesConflicts });
+
+    expect((await findSiteDating(database, project.id))?.libraryVersion).toBe(expectedVersion);
+  },
+);
 
 test('restores more records than one page or one compressed chunk holds', async () => {
   const [source, target] = [await createInstallation(), await createInstallation()];
