@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
 import type { Contrast } from '@/domain/settings';
 
@@ -62,13 +62,17 @@ export async function setDatabaseFault(page: Page, fault: 'stall' | 'fail' | nul
   await page.evaluate((value) => localStorage.setItem('databaseFault', String(value)), fault);
 }
 
-/** Screens lower in the stack stay in the document, so these locators select what is visible. */
+/** Other tabs and screens lower in the stack stay in the document, hidden or inert. */
+export function selectOnScreen(locator: Locator) {
+  return locator.and(locator.page().locator(':visible:not([inert] *)')).last();
+}
+
 export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
+  return selectOnScreen(page.getByRole('button', { name, exact: true }));
 }
 
 export function getText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
+  return selectOnScreen(page.getByText(text, { exact: true }));
 }
 
 export async function openTab(page: Page, name: string) {
