@@ -1,17 +1,16 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { acceptDate, crossDate } from '../support/cross-date-steps';
 import {
   getButton,
   getText,
   openAppWithLibrary,
-  openTab,
   setDatabaseFault,
   test,
 } from '../support/fixtures';
-import { getField, importSeries } from '../support/import-steps';
+import { importSeries } from '../support/import-steps';
 import { buildTimberWidths } from '../support/library';
-import { createProject } from '../support/records-steps';
+import { createProject, getField } from '../support/records-steps';
 
 const GRANARY = {
   name: 'Granary roof',
@@ -30,15 +29,16 @@ function chooseOption(page: Page, name: string) {
   return page.getByRole('radio', { name }).filter({ visible: true }).click();
 }
 
-/** Captures the screen that `openScreen` leads to while its query stalls, then after it fails. */
+/** Captures the screen that `link` leads to while its query stalls, then after it fails. */
 async function captureFaults(
   page: Page,
   capture: (name: string) => Promise<void>,
   name: string,
-  openScreen: () => Promise<void>,
+  link: Locator,
 ) {
+  await expect(link).toBeVisible();
   await setDatabaseFault(page, 'stall');
-  await openScreen();
+  await link.click();
   await capture(`${name}-loading`);
   await setDatabaseFault(page, 'fail');
   await expect(getButton(page, 'Try again')).toBeVisible();
@@ -49,7 +49,7 @@ async function captureFaults(
 
 test('projects', async ({ page, capture }) => {
   await openAppWithLibrary(page);
-  await captureFaults(page, capture, 'projects', () => openTab(page, 'Projects'));
+  await captureFaults(page, capture, 'projects', page.getByRole('tab', { name: 'Projects' }));
   await capture('projects-empty');
 
   await getButton(page, 'New project').click();
@@ -70,11 +70,9 @@ test('projects', async ({ page, capture }) => {
   await expect(getText(page, 'GD-14')).toBeVisible();
   await capture('projects-filled');
 
-  await captureFaults(page, capture, 'project', () => getText(page, GRANARY.name).click());
+  await captureFaults(page, capture, 'project', getText(page, GRANARY.name));
   await capture('project-filled');
-  await captureFaults(page, capture, 'project-editor', () =>
-    getButton(page, 'Edit project').click(),
-  );
+  await captureFaults(page, capture, 'project-editor', getButton(page, 'Edit project'));
   await capture('project-editor-filled');
   await getField(page, 'Name').fill(
     'Roof and bell frame of the Church of the Assumption of the Blessed Virgin Mary',
@@ -98,12 +96,10 @@ test('sample detail and editor', async ({ page, capture }) => {
   await openAppWithLibrary(page);
   await createProject(page, GRANARY);
   await importSeries(page, TIMBERS);
-  await captureFaults(page, capture, 'sample', () => getText(page, 'GD-14').click());
+  await captureFaults(page, capture, 'sample', getText(page, 'GD-14'));
   await capture('sample-draft');
 
-  await captureFaults(page, capture, 'sample-editor', () =>
-    getButton(page, 'Edit metadata').click(),
-  );
+  await captureFaults(page, capture, 'sample-editor', getButton(page, 'Edit metadata'));
   await getField(page, 'Sample ID').fill('GD-13');
   await chooseOption(page, 'Ring count');
   await getButton(page, 'Save sample').click();
@@ -144,7 +140,7 @@ test('ring editor', async ({ page, capture }) => {
   await createProject(page, GRANARY);
   await importSeries(page, TIMBERS[1]!);
   const sampleId = new URL(page.url()).pathname.split('/').at(-1);
-  await captureFaults(page, capture, 'ring-editor', () => getButton(page, 'Edit rings').click());
+  await captureFaults(page, capture, 'ring-editor', getButton(page, 'Edit rings'));
   await capture('ring-editor-filled');
 
   await page.goto(`/ring-editor?id=${sampleId}&ringIndex=60`);

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, getText, openTab } from './fixtures';
-import { getField } from './import-steps';
 
 type ProjectInput = {
   name: string;
@@ -10,6 +9,10 @@ type ProjectInput = {
   lon?: number | string;
   notes?: string;
 };
+
+export function getField(page: Page, label: string) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+}
 
 /** Starts on any tab and ends on the detail screen of the new project. */
 export async function createProject(page: Page, { name, siteName, lat, lon, notes }: ProjectInput) {
