@@ -38,8 +38,8 @@ export const importStrings = {
   selectNone: 'Select none',
   sampleId: 'Sample ID',
   sampleIdPrefix: 'ID',
-  ownSpecies: 'This series’ species',
-  ownUnit: 'This series’ unit',
+  ownSpecies: 'Species of this series',
+  ownUnit: 'Unit of this series',
   selectSeries: (sampleId: string): string => `Import ${sampleId || 'this series'}`,
   showDetails: (sampleId: string, ringCount: number): string =>
     `Details of ${sampleId || 'this series'}, ${formatCount(ringCount, 'ring')}`,

@@ -1,5 +1,5 @@
 /** At up to 4 UTF-8 bytes a character, this stays below the 255-byte limit of phone file systems. */
-const MAXIMUM_STEM_LENGTH = 60;
+const MAXIMUM_STEM_LENGTH = 56;
 const FALLBACK_STEM = 'latewood';
 const UNSAFE_CHARACTERS = /[^\p{L}\p{M}\p{N}_-]+/gu;
 /** Windows refuses these names with any extension. */

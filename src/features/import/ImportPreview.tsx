@@ -87,7 +87,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
     setHasTriedSaving(true);
     if (target.project && !errors.some(Boolean)) return save.run(target.project);
     const index = cardErrors.findIndex(Boolean);
-    if (index >= 0) await listRef.current?.scrollToIndex({ index, animated: true });
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: true });
     else listRef.current?.scrollToOffset({ offset: 0, animated: true });
   }
 

@@ -1,25 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { writeTucson } from '@/domain/formats/writers/tucson';
-import { runToCompletion } from '@/domain/incremental';
+import { buildTucsonText, type TestSeries } from '@test/support/import-files';
 
 import { getButton } from './fixtures';
-
-type ImportedSeries = { sampleId: string; widthsUm: number[]; firstYear?: number };
-
-export function buildTucsonText(seriesList: ImportedSeries[]) {
-  const result = runToCompletion(
-    writeTucson(
-      seriesList.map(({ sampleId, widthsUm, firstYear = null }) => ({
-        id: sampleId,
-        widthsUm,
-        firstYear,
-      })),
-    ),
-  );
-  if (!result.ok) throw new Error(`writeTucson failed: ${JSON.stringify(result.errors)}`);
-  return result.text;
-}
+import { getField } from './records-steps';
 
 export async function chooseFile(page: Page, name: string, content: string | Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -29,17 +13,13 @@ export async function chooseFile(page: Page, name: string, content: string | Buf
   ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
 }
 
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
-}
-
 /**
  * Imports the series as one Tucson file, starting on a screen with an "Import series" button. It
- * ends on Sample detail for one series and on the project for several. IDs have up to 8 characters.
+ * ends on Sample detail for one series and on the project for several.
  */
 export async function importSeries(
   page: Page,
-  series: ImportedSeries | ImportedSeries[],
+  series: TestSeries | TestSeries[],
   { species = 'Quercus' } = {},
 ) {
   await getButton(page, 'Import series').click();
