@@ -42,11 +42,11 @@ export const projectStrings = {
     archivedToast: 'Project archived.',
     restoredToast: 'Project restored.',
     deletedToast: 'Project deleted.',
-    deleteTitle: (name: string): string => `Delete ${name}?`,
-    deleteMessage: (sampleCount: number, finalizedCount: number): string => {
-      if (sampleCount === 0) return 'The project has no samples. This cannot be undone.';
+    deleteTitle: 'Delete this project?',
+    deleteMessage: (name: string, sampleCount: number, finalizedCount: number): string => {
+      if (sampleCount === 0) return `“${name}” has no samples. Deleting it cannot be undone.`;
       const finalizedNote = finalizedCount ? ` (${formatInteger(finalizedCount)} finalized)` : '';
-      return `This also deletes its ${formatCount(sampleCount, 'sample')}${finalizedNote} and all analyses. It cannot be undone.`;
+      return `Deleting “${name}” also deletes its ${formatCount(sampleCount, 'sample')}${finalizedNote} and all their analyses. This cannot be undone.`;
     },
     deleteConfirm: 'Delete project',
   },

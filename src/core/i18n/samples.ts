@@ -1,22 +1,29 @@
 import type { EstimateReason } from '@/domain/crossdating/types';
+import type { SampleMetadata } from '@/domain/samples/sample';
 import type { SampleErrorCode, SapwoodKind } from '@/domain/samples/sample-draft';
 
 import { errorStrings } from './errors';
 import { formatCount } from './format';
 
+function describeOuterEnd({ barkEdge, sapwoodRingCount }: SampleMetadata): string {
+  if (sapwoodRingCount) {
+    return formatCount(sapwoodRingCount, 'sapwood ring') + (barkEdge ? ', bark edge' : '');
+  }
+  if (barkEdge) return 'Bark edge';
+  return sapwoodRingCount === 0 ? 'Sapwood boundary' : 'No bark edge';
+}
+
 export const sampleStrings = {
   title: 'Sample',
   overview: {
     pith: (hasPith: boolean): string => (hasPith ? 'Pith' : 'No pith'),
-    barkEdge: (hasBarkEdge: boolean): string => (hasBarkEdge ? 'Bark edge' : 'No bark edge'),
+    outerEnd: describeOuterEnd,
     length: (lengthUm: number): string => `${(lengthUm / 1000).toFixed(1)} mm`,
     rings: 'Rings',
-    sapwood: 'Sapwood',
-    sapwoodValue: (count: number): string =>
-      count === 0 ? 'Boundary' : formatCount(count, 'ring'),
     species: 'Species',
     site: 'Site',
     notRecorded: 'Not recorded',
+    userJudgement: 'Accepted on your own judgement; Latewood did not rate this year as reliable.',
   },
   chart: {
     title: 'Ring width, µm',
@@ -43,7 +50,6 @@ export const sampleStrings = {
     glk: 'Sign agreement',
     overlap: 'Overlap',
     overlapValue: (yearCount: number): string => formatCount(yearCount, 'year'),
-    userJudgement: 'Accepted on your own judgement; Latewood did not rate this year as reliable.',
     siteChronology: 'Dated with its group, through the site chronology.',
   },
   felling: {
@@ -76,7 +82,7 @@ export const sampleStrings = {
     species: 'Species',
     siteName: 'Site',
     pith: 'Pith',
-    pithDetail: 'The first ring is at the centre of the tree',
+    pithDetail: 'The first ring is the tree’s centre',
     barkEdge: 'Bark edge',
     barkEdgeDetail: 'The last ring lay under the bark',
     sapwood: 'Sapwood',

@@ -54,8 +54,8 @@ export function ProjectManagement({ project }: { project: ProjectSummary }): Rea
       />
       <ConfirmationDialog
         visible={isConfirmingDeletion}
-        title={strings.deleteTitle(project.name)}
-        message={strings.deleteMessage(project.sampleCount, project.finalizedCount)}
+        title={strings.deleteTitle}
+        message={strings.deleteMessage(project.name, project.sampleCount, project.finalizedCount)}
         confirmLabel={strings.deleteConfirm}
         confirmIcon={Trash}
         isDestructive

@@ -33,7 +33,7 @@ export function RingToolbar({ history }: { history: RingHistory }): ReactElement
           key={kind}
           icon={icon}
           label={strings.operations[kind]}
-          variant={kind === 'delete' ? 'destructive' : 'plain'}
+          variant="outlined"
           disabled={!canEditRing(draft, selectedIndex, kind)}
           onPress={() => setOpenKind(kind)}
         />

@@ -1,9 +1,7 @@
-import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { MatchBadge } from '@/components/feedback/Badges';
-import { Banner } from '@/components/feedback/Banner';
 import { StatisticRow } from '@/components/records/StatisticRow';
 import { commonStrings } from '@/core/i18n/common';
 import { formatPercentage, formatStatistic } from '@/core/i18n/format';
@@ -48,9 +46,6 @@ export function AcceptedMatchCard({ match }: { match: AcceptedMatch }): ReactEle
         <AppText variant="detail" color="foregroundMuted">
           {strings.siteChronology}
         </AppText>
-      )}
-      {match.isUserJudgement && (
-        <Banner tone="warning" icon={UserCheck} message={strings.userJudgement} />
       )}
     </RunLinkCard>
   );

@@ -33,7 +33,7 @@ function SampleContent(detail: SampleDetail): ReactElement {
     >
       <ScrollContent>
         {leadsWithRun && runCard}
-        <SampleOverviewCard sample={sample} project={project} />
+        <SampleOverviewCard {...detail} />
         <RingWidthCard sample={sample} />
         {acceptedMatch && <AcceptedMatchCard match={acceptedMatch} />}
         {!leadsWithRun && runCard}

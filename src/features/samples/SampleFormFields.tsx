@@ -8,6 +8,7 @@ import { Card, Divider } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Stack';
 import { SpeciesField } from '@/components/records/SpeciesField';
 import { sampleStrings } from '@/core/i18n/samples';
+import { SPACING } from '@/core/theme/dimensions';
 import { type SampleDraft, type SampleErrors, SAPWOOD_KINDS } from '@/domain/samples/sample-draft';
 
 const strings = sampleStrings.editor;
@@ -25,7 +26,7 @@ type SampleFormFieldsProps = {
 
 export function SampleFormFields({ draft, errors, onChange }: SampleFormFieldsProps): ReactElement {
   return (
-    <Column gap="lg">
+    <Column gap="lg" style={{ paddingTop: SPACING.sm }}>
       <TextField
         label={strings.sampleId}
         autoCapitalize="none"

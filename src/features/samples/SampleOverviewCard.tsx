@@ -1,7 +1,9 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { StatusBadge } from '@/components/feedback/Badges';
+import { Banner } from '@/components/feedback/Banner';
 import { CoreStrip } from '@/components/graphics/CoreStrip';
 import { Card, CardSection, Divider } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
@@ -10,9 +12,9 @@ import { StatisticRow } from '@/components/records/StatisticRow';
 import { commonStrings } from '@/core/i18n/common';
 import { formatInteger } from '@/core/i18n/format';
 import { sampleStrings } from '@/core/i18n/samples';
+import type { SampleDetail } from '@/db/sample-detail-repository';
 import { getCommonName } from '@/domain/masters/species';
-import type { Project } from '@/domain/projects/project';
-import { computeLengthUm, type Sample } from '@/domain/samples/sample';
+import { computeLengthUm } from '@/domain/samples/sample';
 import { formatYearSpan } from '@/domain/years';
 
 import { FellingSummary } from './FellingSummary';
@@ -33,21 +35,16 @@ function renderSpecies(species: string): ReactNode {
   );
 }
 
-type SampleOverviewCardProps = { sample: Sample; project: Project };
-
-export function SampleOverviewCard({ sample, project }: SampleOverviewCardProps): ReactElement {
-  const { datedStartYear, datedEndYear, sapwoodRingCount } = sample;
+export function SampleOverviewCard({ sample, project, acceptedMatch }: SampleDetail): ReactElement {
+  const { datedStartYear, datedEndYear } = sample;
   const isDated = datedStartYear !== null && datedEndYear !== null;
   const stripLabels = [
     strings.pith(sample.pith),
     strings.length(computeLengthUm(sample.widthsUm)),
-    strings.barkEdge(sample.barkEdge),
+    strings.outerEnd(sample),
   ];
   const statistics = [
     { label: strings.rings, value: formatInteger(sample.ringCount) },
-    ...(sapwoodRingCount === null
-      ? []
-      : [{ label: strings.sapwood, value: strings.sapwoodValue(sapwoodRingCount) }]),
     { label: strings.species, value: renderSpecies(sample.species) },
     { label: strings.site, value: sample.siteName || strings.notRecorded },
   ];
@@ -75,6 +72,9 @@ export function SampleOverviewCard({ sample, project }: SampleOverviewCardProps)
           </Row>
         </Column>
       </CardSection>
+      {acceptedMatch?.isUserJudgement && (
+        <Banner isFlush tone="warning" icon={UserCheck} message={strings.userJudgement} />
+      )}
       <Divider />
       <CardSection>
         <StatisticRow statistics={statistics} />

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { buildWidths } from '@test/support/records';
+
 import { acceptDate, crossDate } from '../support/cross-date-steps';
 import {
   getButton,
@@ -118,8 +120,11 @@ test('sample detail and editor', async ({ page, capture }) => {
   await getButton(page, 'Finalize').click();
   await capture('sample-finalize');
   await getButton(page, 'Finalize').click();
-  await getButton(page, 'Reopen').scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Edit rings')).toBeDisabled();
   await capture('sample-finalized');
+  await page.setViewportSize({ width: 360, height: 740 });
+  await getButton(page, 'Reopen').evaluate((button) => button.scrollIntoView());
+  await capture('sample-finalized-actions');
   await getButton(page, 'Reopen').click();
 
   await getButton(page, 'Edit metadata').click();
@@ -163,4 +168,21 @@ test('ring editor', async ({ page, capture }) => {
   await capture('ring-editor-save');
   await getButton(page, 'Save without bark edge').click();
   await expect(getText(page, '110')).toBeVisible();
+});
+
+test('ring editor with a very long series', async ({ page, capture }) => {
+  await openAppWithLibrary(page);
+  await createProject(page, { name: 'Methuselah Walk' });
+  await importSeries(page, { sampleId: 'MWK-4850', widthsUm: buildWidths(4850) });
+  const sampleId = new URL(page.url()).pathname.split('/').at(-1);
+  await getButton(page, 'Edit metadata').click();
+  await getField(page, 'Sample ID').fill('Methuselah Walk, upper grove, tree 114, radius B');
+  await chooseOption(page, 'Ring count');
+  await getField(page, 'Sapwood rings').fill('50');
+  await getButton(page, 'Save sample').click();
+  await expect(getText(page, '50 sapwood rings')).toBeVisible();
+
+  await page.goto(`/ring-editor?id=${sampleId}&ringIndex=4800`);
+  await expect(page.getByRole('radio', { name: /^Ring 4801,/ })).toBeInViewport({ ratio: 1 });
+  await capture('ring-editor-long-text');
 });
