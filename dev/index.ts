@@ -9,6 +9,7 @@ import { createHttpLibraryClient } from '@/services/library-client/library-clien
 import { getLibraryUrl } from '@/services/library-client/library-url';
 import { createApp } from '@/shell/create-app';
 
+import { addBlobCopying } from './preview/blob-safe-connection';
 import {
   browserFilePicker,
   browserFileSharer,
@@ -21,7 +22,7 @@ import { createWebWorkerRunner } from './preview/web-worker-runner';
 
 registerRootComponent(
   createApp({
-    openConnection: async () => addFaultSwitch(await openExpoConnection()),
+    openConnection: async () => addFaultSwitch(addBlobCopying(await openExpoConnection())),
     services: {
       analysisRunner: createWebWorkerRunner(),
       clipboard: deviceClipboard,
