@@ -14,6 +14,7 @@ type MasterSpan = Pick<MasterSummary, 'firstYear' | 'lastYear'>;
 export type SpanScale = YearSpan & { ticks: Tick[] };
 
 const LABEL_WIDTH = 64;
+const MINIMUM_AD_SHARE = 0.9;
 
 /** `masters` must not be empty. The margin keeps the outer tick labels inside the axis. */
 export function fitSpanScale(masters: readonly MasterSpan[]): SpanScale {
@@ -27,14 +28,22 @@ export function fitSpanScale(masters: readonly MasterSpan[]): SpanScale {
   };
 }
 
+/** A few masters reach back 8,000 years. While they are rare, they do not shrink all other bars. */
+export function fitListScale(masters: readonly MasterSpan[]): SpanScale {
+  const adMasters = masters.filter((master) => master.firstYear > 0);
+  return fitSpanScale(adMasters.length >= MINIMUM_AD_SHARE * masters.length ? adMasters : masters);
+}
+
 function toPercentage(yearCount: number, scale: SpanScale): `${number}%` {
   return `${(100 * yearCount) / (scale.endYear - scale.startYear)}%`;
 }
 
 export function SpanBar({ master, scale }: { master: MasterSpan; scale: SpanScale }): ReactElement {
   const styles = useStyles();
-  const left = toPercentage(master.firstYear - scale.startYear, scale);
-  const width = toPercentage(master.lastYear - master.firstYear, scale);
+  // A master that starts before the scale is cut at its left edge.
+  const firstYear = Math.max(master.firstYear, scale.startYear);
+  const left = toPercentage(firstYear - scale.startYear, scale);
+  const width = toPercentage(Math.max(0, master.lastYear - firstYear), scale);
   return (
     <View aria-hidden style={styles.container}>
       <View style={styles.track} />

@@ -11,7 +11,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** Formats t or r. */
 export function formatStatistic(value: number): string {
-  return value.toFixed(2).replace('-', '−');
+  return value.toFixed(2).replace('-0.00', '0.00').replace('-', '−');
 }
 
 export function formatPercentage(value: number): string {
