@@ -25,7 +25,7 @@ export const crossDateStrings = {
     'This estimate rests on the mean of the group that this timber was dated with. The tables below are the timber’s own.',
   constantWidths: 'Every ring has the same width, so there is no pattern to match.',
   nextSteps: {
-    addCoordinates: { title: 'Add coordinates', detail: 'Masters near the site count for more.' },
+    addCoordinates: { title: 'Add coordinates', detail: 'Nearby masters count for more.' },
     measureMoreRings: { title: 'Measure more rings', detail: 'Longer series date more often.' },
     dateTogether: { title: 'Date the timbers together', detail: 'Their mean has less noise.' },
     changeMasters: { title: 'Search other masters', detail: 'Try another region or species.' },
@@ -34,7 +34,8 @@ export const crossDateStrings = {
     label: 'Masters',
     showAll: (count: number): string => `Show all ${formatCount(count, 'master')}`,
     showDetails: 'Show citations',
-    chanceWarning: 'Best position on each master. A flag alone is not a date: chance gives many.',
+    chanceWarning:
+      'The best position on each master. A flag can arise by chance, so it is not a date.',
     noOverlap: 'No overlap',
     statuses: {
       current: null,
@@ -62,7 +63,7 @@ export const crossDateStrings = {
     visibleRange: 'Visible years',
     summary: (masterName: string, endYear: number, visibleSpan: string): string =>
       `Overlay of the sample, ending in ${formatYear(endYear)}, on ${masterName}. Showing ${visibleSpan}.`,
-    clipped: 'Rings of zero width run off the bottom of the chart.',
+    clipped: 'A ring of zero width runs off the chart, and can inflate r and t at a wrong year.',
     shiftEarlier: 'Shift sample one year earlier',
     shiftLater: 'Shift sample one year later',
     endYear: (endYear: number): string => `Ends ${formatYear(endYear)}`,
@@ -87,7 +88,7 @@ export const crossDateStrings = {
     future: 'In the future',
     accepted: 'Accepted',
     belowTop: 'Ranked below the top 10',
-    ambiguous: 'The two best t-values differ by less than 1.',
+    ambiguous: 'The best t leads by less than 1.',
     rowLabel: ({ endYear, t, r, glk, overlap }: Candidate, labels: readonly string[]): string =>
       [
         `End year ${formatYear(endYear)}`,

@@ -7,7 +7,7 @@ export const dateEstimateStrings = {
   support: (supportingCount: number, searchedCount: number): string =>
     searchedCount === 1
       ? 'From the one master searched'
-      : `Supported by ${formatInteger(supportingCount)} of ${formatCount(searchedCount, 'master')}`,
+      : `${formatInteger(supportingCount)} of ${formatCount(searchedCount, 'master')} ${supportingCount === 1 ? 'agrees' : 'agree'}`,
   searched: (searchedCount: number): string => `${formatCount(searchedCount, 'master')} searched`,
   reasons: {
     clearMatch: 'This end year fits far better than any other, and than chance would allow.',

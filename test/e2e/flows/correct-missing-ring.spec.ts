@@ -7,7 +7,7 @@ import { buildTimberWidths } from '../support/library';
 import { createProject, getField } from '../support/records-steps';
 
 const MISSING_RING_INDEX = 60;
-const WIDTHS_UM = buildTimberWidths(1491, 1630);
+const WIDTHS_UM = buildTimberWidths(1491, 1630, { noiseLevel: 0.25 });
 
 test('a timber with a missing ring dates only after the ring is inserted', async ({ page }) => {
   await openAppWithLibrary(page);

@@ -13,6 +13,7 @@ import { buildTimberWidths, serveLibrary, SMALL_LIBRARY } from '../support/libra
 import { createProject } from '../support/records-steps';
 
 const BALTIC_OAK = SMALL_LIBRARY.find(({ id }) => id === 'eu-oak-baltic-maritime')!;
+const WIDTHS_UM = buildTimberWidths(1523, 1630, { noiseLevel: 0.25 });
 const LONG_NAME =
   'Baltic maritime oak from the granaries, wharves and churches of the Hanseatic towns';
 
@@ -23,11 +24,13 @@ async function scrollToTop(page: Page, text: string | RegExp) {
 test('reliable date', async ({ page, capture }) => {
   await openAppWithLibrary(page);
   await createProject(page, { name: 'Granary roof', lat: 54.35, lon: 18.65 });
-  await importSeries(page, { sampleId: 'GD-14', widthsUm: buildTimberWidths(1523, 1630) });
+  await importSeries(page, { sampleId: 'GD-14', widthsUm: WIDTHS_UM });
 
   await getButton(page, 'Cross-date').click();
   await expect(getButton(page, /^Cross-date against/)).toBeVisible();
   await capture('masters-default');
+  await page.getByPlaceholder('Search masters').fill('danube');
+  await capture('masters-search');
   await page.getByPlaceholder('Search masters').fill('no such master');
   await capture('masters-empty');
   await getButton(page, 'Clear search').click();
@@ -91,7 +94,7 @@ test('ring error on a master with a long name', async ({ page, capture }) => {
   );
   await openAppWithLibrary(page);
   await createProject(page, { name: 'Granary roof', lat: 54.35, lon: 18.65 });
-  const widthsUm = buildTimberWidths(1451, 1630).toSpliced(60, 1);
+  const widthsUm = buildTimberWidths(1451, 1630, { noiseLevel: 0.25 }).toSpliced(60, 1);
   await importSeries(page, { sampleId: 'GD-15', widthsUm });
 
   await crossDate(page);
@@ -109,7 +112,7 @@ test.describe('without a library', () => {
   test('master sheet', async ({ page, capture }) => {
     await page.goto('/');
     await createProject(page, { name: 'Granary roof' });
-    await importSeries(page, { sampleId: 'GD-14', widthsUm: buildTimberWidths(1523, 1630) });
+    await importSeries(page, { sampleId: 'GD-14', widthsUm: WIDTHS_UM });
 
     await getButton(page, 'Cross-date').click();
     await expect(getButton(page, 'Refresh library')).toBeVisible();

@@ -107,7 +107,7 @@ describe('table and overlay', () => {
   test('labels a table whose two best t-values are close as ambiguous', async () => {
     await openResults({ widthsUm: buildWidths(140) });
 
-    expect(screen.getByText('The two best t-values differ by less than 1.')).toBeOnTheScreen();
+    expect(screen.getByText('The best t leads by less than 1.')).toBeOnTheScreen();
   });
 
   test('opens the overlay on the last 56 overlapping years', async () => {

@@ -91,14 +91,14 @@ export function OverlayChart(props: OverlayChartProps): ReactElement {
           summary={strings.summary(masterName, endYear, visibleSpan)}
           xAxis="years"
           xDomain={xDomain}
-          yDomain={[mode === 'widths' ? 0 : minimum - margin, maximum + margin]}
+          yDomain={[Math.max(0, minimum - margin), maximum + margin]}
         >
           {(xScale, yScale) => <OverlayCurves overlay={overlay} xScale={xScale} yScale={yScale} />}
         </Chart>
       </ViewportGestures>
       <RangeBar viewport={viewport} ringCount={ringCount} visibleSpan={visibleSpan} onPan={pan} />
       {overlay.hasClippedValues && (
-        <AppText variant="caption" color="foregroundMuted" align="right">
+        <AppText variant="caption" color="foregroundMuted" style={styles.note}>
           {strings.clipped}
         </AppText>
       )}
@@ -130,6 +130,7 @@ export function OverlayChart(props: OverlayChartProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { padding: SPACING.md },
+  note: { marginTop: SPACING.xs },
   toolbar: { marginTop: SPACING.sm, marginRight: -SPACING.sm },
   modes: { marginRight: SPACING.sm },
 });

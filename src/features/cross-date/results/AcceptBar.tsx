@@ -100,7 +100,7 @@ export function AcceptBar(props: AcceptBarProps): ReactElement {
           {strings.blockers[blocker]}
         </AppText>
       )}
-      <Row wrap style={styles.line}>
+      <Row wrap gap="xxl" style={styles.line}>
         <Column accessible>
           <AppText variant="caption" color="foregroundMuted">
             {strings.selectedSpan}
@@ -122,6 +122,6 @@ export function AcceptBar(props: AcceptBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: SPACING.xxl },
+  line: { rowGap: SPACING.sm },
   action: { flexGrow: 1 },
 });

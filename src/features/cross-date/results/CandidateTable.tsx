@@ -54,7 +54,12 @@ function CandidateRow(props: CandidateRowProps): ReactElement {
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       {isSelected && <View style={styles.selectionBar} />}
-      <Row grow wrap style={[styles.yearCell, { minWidth: YEAR_COLUMN_WIDTH * fontScale }]}>
+      <Row
+        grow
+        wrap
+        gap="xs"
+        style={[styles.yearCell, { minWidth: YEAR_COLUMN_WIDTH * fontScale }]}
+      >
         <AppText variant="bodyStrong" color={color}>
           {formatYear(candidate.endYear)}
         </AppText>
@@ -175,7 +180,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: 4,
     backgroundColor: colors.actionFill,
   },
-  yearCell: { columnGap: 6, rowGap: 0 },
+  yearCell: { rowGap: 0 },
   separator: {
     paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,

@@ -16,12 +16,15 @@ export type SearchedMasterItem = SearchedMaster | string;
 
 const strings = crossDateStrings.masters;
 
+/** The library's citations share a first line, which would fill the few lines that a row shows. */
+const INTRODUCTION_LINE = /^.*:\n/;
+
 /** Describes the table at endYear, or at its best position when it has no row for that year. */
 function describeTable(table: MasterTable, endYear: number | null): SearchedMaster {
   const { candidates } = table;
   const position = candidates.find((candidate) => candidate.endYear === endYear) ?? candidates[0];
   const detail = position ? strings.position(position) : strings.noOverlap;
-  return { ...table, detail, citation: table.masterSourceText };
+  return { ...table, detail, citation: table.masterSourceText.replace(INTRODUCTION_LINE, '') };
 }
 
 function buildSection(title: string, masters: SearchedMaster[]): SearchedMasterItem[] {

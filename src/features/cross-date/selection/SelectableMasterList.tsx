@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { CheckboxMark } from '@/components/controls/Checkbox';
 import { Touchable } from '@/components/controls/Touchable';
-import { fitSpanScale, SpanBar, type SpanScale, YearAxis } from '@/components/graphics/SpanBar';
+import { fitListScale, SpanBar, type SpanScale, YearAxis } from '@/components/graphics/SpanBar';
 import { Column, Row } from '@/components/layout/Stack';
 import { SpeciesName } from '@/components/records/SpeciesName';
 import { masterSelectionStrings as strings } from '@/core/i18n/master-selection';
@@ -82,7 +82,7 @@ export function SelectableMasterList(props: SelectableMasterListProps): ReactEle
     () =>
       listedMasters.length === 0
         ? { items: [], scale: null }
-        : { items: [AXIS_ITEM, ...listedMasters] as const, scale: fitSpanScale(listedMasters) },
+        : { items: [AXIS_ITEM, ...listedMasters] as const, scale: fitListScale(listedMasters) },
     [listedMasters],
   );
 
@@ -103,11 +103,11 @@ export function SelectableMasterList(props: SelectableMasterListProps): ReactEle
     );
   }
 
+  // No keyExtractor: FlashList 2.3 calls it with undefined when a search empties this list.
   return (
     <FlashList
       data={items}
       renderItem={renderItem}
-      keyExtractor={(item) => (item === AXIS_ITEM ? item : `master ${item.id}`)}
       getItemType={(item) => typeof item}
       stickyHeaderIndices={scale ? STICKY_INDICES : undefined}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
