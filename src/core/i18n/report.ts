@@ -73,7 +73,7 @@ export const reportStrings = {
   },
   matrix: {
     title: 't-values between samples',
-    key: 'Baillie-Pilcher t at the positions of the bar diagram. Bold: 3.5 or more. Dash: fewer than 30 shared years.',
+    key: 'Baillie-Pilcher t at the positions of the bar diagram, truncated to one decimal. Bold: 3.5 or more. Dash: fewer than 30 shared years.',
   },
   matches: {
     title: 'Best matches',
