@@ -26,7 +26,7 @@ export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): R
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.activeTrack]}>
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, value && styles.activeThumb]} />
         </View>
       }
     />
@@ -34,7 +34,13 @@ export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): R
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { width: 52, padding: 3, borderRadius: 16, backgroundColor: colors.outline },
-  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.actionFill },
-  thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: colors.surface },
+  // Off is hollow: in High, the outline and action colours are both nearly black.
+  track: { width: 52, padding: 1, borderWidth: 2, borderColor: colors.outline, borderRadius: 16 },
+  activeTrack: {
+    alignItems: 'flex-end',
+    backgroundColor: colors.actionFill,
+    borderColor: colors.actionFill,
+  },
+  thumb: { width: 18, height: 18, margin: 4, borderRadius: 13, backgroundColor: colors.outline },
+  activeThumb: { width: 26, height: 26, margin: 0, backgroundColor: colors.surface },
 }));
