@@ -14,6 +14,8 @@ type WidthChartProps = {
   height: number;
   /** 0-based index of a ring to mark. */
   markedRingIndex?: number;
+  /** Replaces the screen reader summary, which states the widths in µm. */
+  summary?: string | undefined;
 };
 
 export const WidthChart = memo(function WidthChart({
@@ -21,6 +23,7 @@ export const WidthChart = memo(function WidthChart({
   startYear,
   height,
   markedRingIndex,
+  summary,
 }: WidthChartProps): ReactElement {
   const { colors, curveWidths } = useTheme();
   const [minimumUm, maximumUm] = getExtent(widthsUm);
@@ -28,7 +31,7 @@ export const WidthChart = memo(function WidthChart({
   return (
     <Chart
       height={height}
-      summary={commonStrings.widthChartSummary(widthsUm.length, minimumUm, maximumUm)}
+      summary={summary ?? commonStrings.widthChartSummary(widthsUm.length, minimumUm, maximumUm)}
       xAxis={startYear === null ? 'rings' : 'years'}
       xDomain={[firstX, firstX + widthsUm.length - 1]}
       yDomain={[0, Math.max(1, maximumUm) * 1.05]}

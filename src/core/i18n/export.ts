@@ -1,5 +1,6 @@
 import type { AnalysisRun } from '@/domain/analyses/analysis';
 import type { RingError } from '@/domain/crossdating/types';
+import { formatYear } from '@/domain/years';
 
 import { formatCount, formatInteger } from './format';
 
@@ -8,13 +9,14 @@ export const exportStrings = {
   shareArchive: 'Share statistics + Tucson (ZIP)',
   singleFiles: 'Or share one file',
   formats: {
-    statistics: { title: 'Statistics', detail: 'CSV with dates, t-values and masters' },
-    tucson: { title: 'Tucson', detail: '.rwl for COFECHA, dplR and CDendro' },
-    heidelberg: { title: 'Heidelberg', detail: '.fh with species, pith and sapwood' },
-    wideCsv: { title: 'Ring-width table', detail: 'CSV in mm, a column for each sample' },
+    statistics: { title: 'Statistics', detail: 'CSV with dates and t-values' },
+    tucson: { title: 'Tucson', detail: '.rwl, the usual exchange format' },
+    heidelberg: { title: 'Heidelberg', detail: '.fh with pith and sapwood' },
+    wideCsv: { title: 'Ring-width table', detail: 'CSV in mm, one column a sample' },
   },
   notAnalyzed: 'Not cross-dated',
-  userJudgement: 'Accepted by your own judgement',
+  estimatedEndYear: (year: number): string => `Estimated end year ${formatYear(year)}`,
+  userJudgement: 'The accepted date is recorded as your own judgement.',
   relativeSample: 'No date is accepted, so the rings are numbered from 1 and marked as relative.',
   sampleCount: (sampleCount: number, datedCount: number): string =>
     `${formatCount(sampleCount, 'sample')} · ${formatInteger(datedCount)} dated`,

@@ -18,7 +18,7 @@ export const importStrings = {
   },
   species: 'Species',
   unit: 'Unit',
-  chooseUnit: 'Choose',
+  chooseUnit: 'Choose…',
   unitPerSeries: 'Per series',
   perSeriesHint: 'The series differ in species or unit. A choice here replaces all of them.',
   noUnitHint: 'The file states no unit.',
@@ -54,6 +54,8 @@ export const importStrings = {
     `Part ${number} of ${count}. The series has a gap, and closing it would shift the rings.`,
   chronologyNote: 'A chronology, not the widths of one timber.',
   chartTitle: 'Ring width, µm',
+  rawChartSummary: (ringCount: number): string =>
+    `Chart of ${formatCount(ringCount, 'value')} without a unit`,
   table: {
     ring: 'Ring',
     rawValue: 'Value',

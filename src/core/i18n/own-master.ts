@@ -20,7 +20,7 @@ export const ownMasterStrings = {
       : formatCount(indices.length, 'year');
     return `${id === null ? 'Mean of the series' : id || 'Unnamed'} · ${years}`;
   },
-  chronologyHint: 'A master is one unbroken span, and this file offers several.',
+  chronologyHint: 'The file offers several. Choose one.',
   noChronology: {
     title: 'No master can be made from this file',
     message: 'It needs a chronology, or dated series, that cover at least 30 years without a gap.',

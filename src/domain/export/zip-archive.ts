@@ -2,7 +2,7 @@ import { Zip, ZipDeflate } from 'fflate';
 
 import type { Incremental } from '../incremental';
 
-/** Bounds the time of one compression step. */
+/** Bounds the time of one step. */
 const CHUNK_SIZE_BYTES = 16 * 1024;
 
 function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
@@ -25,7 +25,8 @@ export function* createZipArchive(
     chunks.push(chunk);
   });
   for (const { name, bytes } of files) {
-    const entry = new ZipDeflate(name);
+    // Level 0 stores the bytes: on Hermes, even level 1 takes about 2 s a megabyte.
+    const entry = new ZipDeflate(name, { level: 0 });
     archive.add(entry);
     let offset = 0;
     for (; offset + CHUNK_SIZE_BYTES < bytes.length; offset += CHUNK_SIZE_BYTES) {

@@ -13,7 +13,7 @@ import { useQuery } from '@/stores/useQuery';
 import { ExportOptions } from './ExportOptions';
 import { prepareExport } from './export-files';
 
-const SHEET_HEIGHT = 620;
+const SHEET_HEIGHT = 590;
 
 /** `id` names a sample or a project, as `scope` says. */
 type ExportSheetProps = { scope: ExportContent['scope']; id: string };

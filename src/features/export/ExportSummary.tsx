@@ -31,14 +31,19 @@ function SampleSummary({ record }: { record: ExportRecord }): ReactElement {
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {sample.sampleId}
         </AppText>
-        <Row wrap>
-          {run && !isUserJudgement && <ConfidenceBadge confidence={run.estimate.confidence} />}
-          <AppText variant="heading">
-            {isDated ? formatYearSpan(datedStartYear, datedEndYear) : commonStrings.undated}
-          </AppText>
-        </Row>
+        <AppText variant="heading">
+          {isDated ? formatYearSpan(datedStartYear, datedEndYear) : commonStrings.undated}
+        </AppText>
       </Row>
       <CoreStrip {...sample} size="preview" />
+      {run && (
+        <Row wrap>
+          <ConfidenceBadge confidence={run.estimate.confidence} />
+          {run.estimate.endYear !== null && (
+            <Note text={strings.estimatedEndYear(run.estimate.endYear)} />
+          )}
+        </Row>
+      )}
       {isUserJudgement && <Note text={strings.userJudgement} />}
       {!isDated && <Note text={strings.relativeSample} />}
     </Column>

@@ -86,8 +86,9 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
     Keyboard.dismiss();
     setHasTriedSaving(true);
     if (target.project && !errors.some(Boolean)) return save.run(target.project);
-    const index = cardErrors.findIndex(Boolean);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: true });
+    // The first error is shown either on its card or in the fields above the list.
+    const index = errors.findIndex(Boolean);
+    if (cardErrors[index]) void listRef.current?.scrollToIndex({ index, animated: true });
     else listRef.current?.scrollToOffset({ offset: 0, animated: true });
   }
 

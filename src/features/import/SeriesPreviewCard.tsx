@@ -106,12 +106,17 @@ export const SeriesPreviewCard = memo(function SeriesPreviewCard(
           barkEdge={entry.barkEdge}
         />
         <EntryNotes entry={entry} />
-        {isExpanded && unit && (
+        {isExpanded && (
           <Column>
             <AppText variant="caption" color="foregroundMuted">
-              {strings.chartTitle}
+              {unit ? strings.chartTitle : strings.table.rawValuesTitle}
             </AppText>
-            <WidthChart widthsUm={shownValues} startYear={null} height={CHART_HEIGHT} />
+            <WidthChart
+              widthsUm={shownValues}
+              startYear={null}
+              height={CHART_HEIGHT}
+              summary={unit ? undefined : strings.rawChartSummary(values.length)}
+            />
           </Column>
         )}
       </CardSection>

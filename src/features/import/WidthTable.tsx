@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
@@ -17,6 +18,8 @@ const strings = importStrings.table;
 
 /** Bounds the views that one render creates; a series can have 15,000 rings. */
 const PAGE_RING_COUNT = 200;
+/** Leaves room in the dialog for the pager and the Done button. */
+const TABLE_HEIGHT_SHARE = 0.5;
 
 type WidthTableProps = {
   values: readonly number[];
@@ -26,6 +29,7 @@ type WidthTableProps = {
 
 function WidthRows({ values }: Pick<WidthTableProps, 'values'>): ReactElement {
   const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
   const columnCount = useLargeText() ? 2 : 5;
   const [startIndex, setStartIndex] = useState(0);
   const endIndex = Math.min(startIndex + PAGE_RING_COUNT, values.length);
@@ -57,27 +61,33 @@ function WidthRows({ values }: Pick<WidthTableProps, 'values'>): ReactElement {
           </>
         )}
       </Row>
-      {rowStartIndices.map((rowStartIndex, rowIndex) => {
-        const rowValues = values.slice(rowStartIndex, rowStartIndex + columnCount);
-        return (
-          <Row
-            key={rowStartIndex}
-            accessible
-            aria-label={strings.row(rowStartIndex + 1, rowValues)}
-            gap="none"
-            style={[styles.row, rowIndex % 2 === 0 && styles.shadedRow]}
-          >
-            <AppText variant="caption" color="foregroundMuted" style={styles.cell}>
-              {rowStartIndex + 1}
-            </AppText>
-            {Array.from({ length: columnCount }, (_, columnIndex) => (
-              <AppText key={columnIndex} variant="detail" align="right" style={styles.cell}>
-                {rowValues[columnIndex]}
+      <ScrollView
+        key={startIndex}
+        nestedScrollEnabled
+        style={{ maxHeight: windowHeight * TABLE_HEIGHT_SHARE }}
+      >
+        {rowStartIndices.map((rowStartIndex, rowIndex) => {
+          const rowValues = values.slice(rowStartIndex, rowStartIndex + columnCount);
+          return (
+            <Row
+              key={rowStartIndex}
+              accessible
+              aria-label={strings.row(rowStartIndex + 1, rowValues)}
+              gap="none"
+              style={[styles.row, rowIndex % 2 === 0 && styles.shadedRow]}
+            >
+              <AppText variant="caption" color="foregroundMuted" style={styles.ringNumber}>
+                {rowStartIndex + 1}
               </AppText>
-            ))}
-          </Row>
-        );
-      })}
+              {Array.from({ length: columnCount }, (_, columnIndex) => (
+                <AppText key={columnIndex} variant="detail" align="right" style={styles.cell}>
+                  {rowValues[columnIndex]}
+                </AppText>
+              ))}
+            </Row>
+          );
+        })}
+      </ScrollView>
     </Column>
   );
 }
@@ -129,5 +139,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   range: { flex: 1, paddingVertical: SPACING.sm },
   row: { padding: SPACING.xs, borderRadius: RADII.strip },
   shadedRow: { backgroundColor: colors.surfaceInset },
+  ringNumber: { minWidth: 28 },
   cell: { flex: 1 },
 }));

@@ -71,8 +71,11 @@ test('import', async ({ page, capture }) => {
   );
   await getButton(page, /^Details of GAP-1/).click();
   await capture('import-long-text');
+  await getField(page, 'Species').selectOption('Quercus');
   await getField(page, 'Sample ID').fill('GAP-1');
+  await scrollDown(page, -2000);
   await getButton(page, 'Save 2 samples').click();
+  await expect(getText(page, /Another selected series/)).toBeInViewport();
   await capture('import-invalid');
 
   const manySeries = Array.from({ length: 1200 }, (_, index) => ({
@@ -84,7 +87,6 @@ test('import', async ({ page, capture }) => {
   await capture('import-many');
 
   await setDatabaseFault(page, 'fail');
-  await getButton(page, /^Save/).waitFor();
   await scrollDown(page, -200_000);
   await getField(page, 'Species').selectOption('Quercus');
   await getButton(page, 'Save 1,200 samples').click();
@@ -131,19 +133,28 @@ test('export', async ({ page, capture }) => {
   await getButton(page, 'Save sample').click();
   await page.waitForURL(/\/sample\//);
   await getButton(page, 'Back').click();
-  await openExport();
-  await expect(getButton(page, 'Heidelberg')).toBeVisible();
-  await capture('export-long-text');
-  await closeSheet();
-
-  await setDatabaseFault(page, null);
   await getButton(page, 'Export').waitFor();
-  await setDatabaseFault(page, 'fail');
+  await setDatabaseFault(page, 'stall');
   await openExport();
+  await capture('export-loading');
+
+  await setDatabaseFault(page, 'fail');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await capture('export-error');
-  await setDatabaseFault(page, 'stall');
+
+  await setDatabaseFault(page, null);
   await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Heidelberg')).toBeVisible();
+  await capture('export-long-text');
+});
+
+test('export of an empty project', async ({ page, capture }) => {
+  await page.goto('/');
+  await createProject(page, { name: 'Mill' });
+  const projectId = new URL(page.url()).pathname.split('/').at(-1);
+  await page.goto(`/export?projectId=${projectId}`);
+  await expect(getText(page, 'Nothing to export')).toBeVisible();
+  await capture('export-empty');
 });
 
 test('own master', async ({ page, capture }) => {
