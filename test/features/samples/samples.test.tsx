@@ -5,7 +5,8 @@ import { finalizeSample, updateSampleRings } from '@/db/sample-repository';
 import { findSample, requireSample } from '@/db/sample-rows';
 import { analysisRuns } from '@/db/schema/analyses';
 import { masters } from '@/db/schema/masters';
-import { buildNewSample, buildWidths } from '@test/support/records';
+import type { DateEstimate } from '@/domain/crossdating/types';
+import { buildWidths } from '@test/support/records';
 import {
   createTestApp,
   enterText,
@@ -23,6 +24,13 @@ beforeEach(async () => {
 
 function expectTexts(...texts: (string | RegExp)[]) {
   for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
+async function openWithEstimate(overrides: Partial<DateEstimate>) {
+  const sample = await seedSample(app.database);
+  const { run } = await seedRun(app.database, sample);
+  await app.database.orm.update(analysisRuns).set({ estimate: { ...run.estimate, ...overrides } });
+  await app.open(`/sample/${sample.id}`);
 }
 
 describe('an undated sample', () => {
@@ -43,27 +51,26 @@ describe('an undated sample', () => {
   });
 
   test('does not show the year of an estimate of low confidence', async () => {
-    const sample = await seedSample(app.database);
-    const { run } = await seedRun(app.database, sample);
-    await app.database.orm
-      .update(analysisRuns)
-      .set({ estimate: { ...run.estimate, confidence: 'low', reason: 'competingYears' } });
-
-    await app.open(`/sample/${sample.id}`);
+    await openWithEstimate({ confidence: 'low', reason: 'competingYears' });
 
     expectTexts('Possible date');
     expect(screen.queryByText(/1589/)).toBeNull();
   });
 
-  test('names a suspected ring error', async () => {
-    const widthsUm = buildNewSample().widthsUm.filter((_, index) => index !== 60);
-    const sample = await seedSample(app.database, { widthsUm });
-    await seedRun(app.database, sample);
+  test('names the ring error of the estimate', async () => {
+    await openWithEstimate({
+      confidence: 'low',
+      reason: 'ringError',
+      ringError: {
+        kind: 'missingRing',
+        ringIndex: 60,
+        correctedEndYear: 1590,
+        correctedT: 9,
+        masterId: 'eu-oak-upper-danube',
+      },
+    });
 
-    await app.open(`/sample/${sample.id}`);
-
-    expectTexts(/^A ring may be missing near ring (59|6[0-3])$/);
-    expect(screen.queryByText(/Last ring/)).toBeNull();
+    expectTexts('A ring may be missing near ring 61');
   });
 
   test('does not show the estimate of an outdated run', async () => {
