@@ -1,19 +1,10 @@
 import { Zip, ZipDeflate } from 'fflate';
 
+import { concatenateBytes } from '../bytes';
 import type { Incremental } from '../incremental';
 
 /** Bounds the time of one step. */
 const CHUNK_SIZE_BYTES = 16 * 1024;
-
-function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Uses fflate's synchronous streams: its asynchronous API needs workers, which Hermes lacks. */
 export function* createZipArchive(

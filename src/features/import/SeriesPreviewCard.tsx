@@ -98,6 +98,7 @@ export const SeriesPreviewCard = memo(function SeriesPreviewCard(
     <Card style={styles.card}>
       <TitleRow {...props} />
       <CardSection style={styles.body}>
+        {error && <Banner tone="error" title={strings.errors[error]} />}
         {/* The strip fills its width, so it needs proportions only and no unit. */}
         <CoreStrip
           size="preview"
@@ -120,7 +121,6 @@ export const SeriesPreviewCard = memo(function SeriesPreviewCard(
           </Column>
         )}
       </CardSection>
-      {error && <Banner tone="error" isFlush title={strings.errors[error]} />}
       {isExpanded && (
         <>
           <Divider />
