@@ -70,7 +70,7 @@ export const restoreStrings = {
     row: (oldLabel: string, newLabel: string): string => `${oldLabel} becomes ${newLabel}`,
   },
   showMore: (count: number): string => `Show more (${formatInteger(count)} left)`,
-  noDeletions: 'A restore deletes nothing from this device.',
+  noDeletions: 'Records that are only on this device are kept.',
   confirm: 'Restore',
   confirmReplacing: (count: number): string =>
     `Restore and replace ${formatCount(count, 'record')}`,

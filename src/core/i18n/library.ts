@@ -34,7 +34,7 @@ export const masterStrings = {
   retired: 'It stays in your past analyses, and is no longer offered for cross-dating.',
   trendTitle: 'Ring-width index',
   annual: 'Annual',
-  trend: '21-year trend',
+  trend: 'Trend',
   trendSummary: (span: string, minimum: number, maximum: number): string =>
     `Trend chart for ${span}: ring-width indices from ${Math.round(minimum)} to ${Math.round(maximum)}`,
   depthTitle: 'Sample depth',

@@ -59,7 +59,7 @@ export function LibraryBrowser(props: LibraryBrowserProps): ReactElement {
       {hasLibrary && missingFavoriteIds.length > 0 && (
         <MissingFavoritesBanner masterIds={missingFavoriteIds} />
       )}
-      <Row wrap justify="space-between" style={styles.summary}>
+      <Row wrap justify="space-between">
         <AppText variant="detail" color="foregroundMuted" aria-live="polite">
           {strings.masterCount(listedMasters.length)}
         </AppText>
@@ -86,6 +86,5 @@ export function LibraryBrowser(props: LibraryBrowserProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  summary: { marginTop: -SPACING.sm, rowGap: 0 },
+  controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

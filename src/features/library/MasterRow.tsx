@@ -49,7 +49,7 @@ export const MasterRow = memo(function MasterRow({
       >
         <CardSection style={styles.section}>
           <Column style={styles.text}>
-            <Row wrap style={styles.title}>
+            <Row wrap gap="xs">
               <AppText variant="heading" numberOfLines={2} style={styles.name}>
                 {master.name}
               </AppText>
@@ -81,8 +81,7 @@ export const MasterRow = memo(function MasterRow({
 const styles = StyleSheet.create({
   section: { gap: 6, paddingVertical: 10 },
   text: { paddingRight: SPACING.xxl },
-  title: { rowGap: 2 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: SPACING.xs },
   star: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   clipMark: { position: 'absolute', top: -1, left: -ICON_SIZES.badge },
 });
