@@ -9,7 +9,26 @@ export const MIN_SQUARED_DEVIATION = 1e-9;
 const MAX_CORRELATION = 0.999999;
 
 export function capCorrelation(r: number): number {
-  return Math.max(-MAX_CORRELATION, Math.min(MAX_CORRELATION, r));
+  if (r > MAX_CORRELATION) return MAX_CORRELATION;
+  return r < -MAX_CORRELATION ? -MAX_CORRELATION : r;
+}
+
+/** Pearson's r from the sums over pairCount pairs, or null when either series is constant. */
+export function computeCorrelationFromSums(
+  pairCount: number,
+  sampleSum: number,
+  masterSum: number,
+  sampleSquares: number,
+  masterSquares: number,
+  products: number,
+): number | null {
+  const sampleDeviation = sampleSquares - (sampleSum * sampleSum) / pairCount;
+  const masterDeviation = masterSquares - (masterSum * masterSum) / pairCount;
+  if (sampleDeviation < MIN_SQUARED_DEVIATION || masterDeviation < MIN_SQUARED_DEVIATION) {
+    return null;
+  }
+  const covariance = products - (sampleSum * masterSum) / pairCount;
+  return capCorrelation(covariance / Math.sqrt(sampleDeviation * masterDeviation));
 }
 
 /** Pearson's r over the overlap, or null when either series is constant there. */
@@ -36,13 +55,29 @@ export function computeCorrelation(
     masterSquares += y * y;
     products += x * y;
   }
-  const sampleDeviation = sampleSquares - (sampleSum * sampleSum) / yearCount;
-  const masterDeviation = masterSquares - (masterSum * masterSum) / yearCount;
-  if (sampleDeviation < MIN_SQUARED_DEVIATION || masterDeviation < MIN_SQUARED_DEVIATION) {
-    return null;
-  }
-  const covariance = products - (sampleSum * masterSum) / yearCount;
-  return capCorrelation(covariance / Math.sqrt(sampleDeviation * masterDeviation));
+  return computeCorrelationFromSums(
+    yearCount,
+    sampleSum,
+    masterSum,
+    sampleSquares,
+    masterSquares,
+    products,
+  );
+}
+
+/** The sum of sample · master over the overlap. */
+export function computeProductSum(
+  sample: Float64Array,
+  master: Float64Array,
+  overlap: Overlap,
+): number {
+  const { sampleStart, masterStart, yearCount } = overlap;
+  const lag = masterStart - sampleStart;
+  const sampleEnd = sampleStart + yearCount;
+  let sum = 0;
+  for (let index = sampleStart; index < sampleEnd; index++)
+    sum += sample[index]! * master[index + lag]!;
+  return sum;
 }
 
 /** Student's t of a correlation, signed. */

@@ -3,10 +3,9 @@
 import { computeCandidateTable } from './candidate-table';
 import { computeDistanceKm, getCoordinates } from './distance';
 import { estimateDate } from './estimate-date';
+import { MAX_MATCH_COUNT } from './master-ranking';
 import type { PreparedMaster } from './prepare-master';
 import type { CrossDatingRequest, CrossDatingResult, ProgressMonitor } from './types';
-
-const MAX_MATCH_COUNT = 25;
 
 /** The date estimate and the tables of the best supporting masters; null when cancelled. */
 export function crossDateSample(

@@ -1,30 +1,71 @@
 'worklet';
 
-import { computeCorrelation } from './correlation';
-import { computeDistanceKm, getCoordinates } from './distance';
-import { computeOverlap, MIN_OVERLAP_YEARS } from './overlap';
+import { rankMasters, selectSupportingMasterIds } from './master-ranking';
+import { buildNeighborhoodReference } from './neighborhood-reference';
+import { computePositionStatistics } from './position-statistics';
 import type { PreparedMaster } from './prepare-master';
-import type { CrossDatingRequest, ProgressMonitor, ScoredEstimate } from './types';
-import { whitenSeries } from './whitening';
+import type { Reference } from './reference';
+import { correctWidths, type ErrorHypothesis, findErrorHypotheses } from './ring-errors';
+import type { CrossDatingRequest, ProgressMonitor, RingError, ScoredEstimate } from './types';
+import { reachVerdict, type Verdict } from './verdict';
+import { computeYearlyEvidence } from './yearly-evidence';
 
-const HIGH_CONFIDENCE_SCORE = 2.5;
-const LOW_CONFIDENCE_SCORE = -0.5;
+/** Gives null when the monitor cancels. */
+export type DateEstimator = (
+  request: CrossDatingRequest,
+  monitor: ProgressMonitor,
+) => ScoredEstimate | null;
 
-function computeRatio(
-  signal: Float64Array,
+function describeRingError(
+  { kind, ringIndex, correctedEndYear }: ErrorHypothesis,
+  correctedWidthsUm: number[],
   master: PreparedMaster,
-  endYear: number,
-): number | null {
-  const overlap = computeOverlap(signal.length, master, endYear);
-  if (overlap.yearCount < MIN_OVERLAP_YEARS) return null;
-  const r = computeCorrelation(signal, master.signal, overlap);
-  if (r === null) return null;
-  if (r <= 0) return 0;
-  const z = Math.atanh(r);
-  const nullVariance = 1.1 / (overlap.yearCount - 3);
-  const matchVariance = nullVariance + 0.17 ** 2;
-  const exponent = (z * z) / nullVariance / 2 - (z - 0.3) ** 2 / matchVariance / 2;
-  return Math.sqrt(nullVariance / matchVariance) * Math.exp(Math.min(exponent, 600));
+): RingError {
+  const correctedT = computePositionStatistics(correctedWidthsUm, master, correctedEndYear)?.t ?? 0;
+  return { kind, ringIndex, correctedEndYear, correctedT, masterId: master.id };
+}
+
+function describeVerdict(
+  verdict: Verdict,
+  widthsUm: number[],
+  masters: readonly PreparedMaster[],
+): ScoredEstimate {
+  const { bestEndYear, confidence, reason, alternativeEndYears, error } = verdict;
+  const datedWidthsUm = error ? correctWidths(widthsUm, error) : widthsUm;
+  const ranking = bestEndYear === null ? [] : rankMasters(datedWidthsUm, bestEndYear, masters);
+  const [best] = ranking;
+  const rankedMasters = new Set([...ranking.map(({ master }) => master), ...masters]);
+  return {
+    estimate: {
+      endYear: confidence === 'none' ? null : bestEndYear,
+      confidence,
+      reason,
+      supportingMasterIds: confidence === 'none' ? [] : selectSupportingMasterIds(ranking),
+      alternativeEndYears,
+      ringError: error && best ? describeRingError(error, datedWidthsUm, best.master) : null,
+    },
+    score: verdict.score,
+    rankedMasterIds: Array.from(rankedMasters, (master) => master.id),
+  };
+}
+
+/**
+ * An estimator for one selection of masters. It keeps their neighbourhood references, so every
+ * sample after the first takes about half the time.
+ */
+export function createDateEstimator(masters: readonly PreparedMaster[]): DateEstimator {
+  const neighborhoods = new Map<PreparedMaster, Reference>();
+  const getNeighborhood = (master: PreparedMaster): Reference => {
+    const reference = neighborhoods.get(master) ?? buildNeighborhoodReference(master, masters);
+    neighborhoods.set(master, reference);
+    return reference;
+  };
+  return (request, monitor) => {
+    const evidence = computeYearlyEvidence(request, masters, getNeighborhood, monitor);
+    if (evidence === null) return null;
+    const verdict = reachVerdict(evidence, findErrorHypotheses(evidence));
+    return describeVerdict(verdict, request.widthsUm, masters);
+  };
 }
 
 /** The date estimate of one sample over all masters; null when the monitor cancels. */
@@ -33,63 +74,5 @@ export function estimateDate(
   masters: readonly PreparedMaster[],
   monitor: ProgressMonitor,
 ): ScoredEstimate | null {
-  const signal = whitenSeries(request.widthsUm);
-  const firstEndYear = Math.min(request.currentYear, ...masters.map((master) => master.firstYear));
-  const ratios = new Float64Array(request.currentYear - firstEndYear + 1);
-  const weights = new Float64Array(ratios.length);
-  for (const [index, master] of masters.entries()) {
-    if (monitor.isCancelled()) return null;
-    const site = getCoordinates(master);
-    const weight =
-      site && request.location
-        ? Math.exp(-computeDistanceKm(site, request.location) / 150) + 0.003
-        : 1;
-    const lastYear = Math.min(
-      request.currentYear,
-      master.firstYear + master.signal.length + signal.length,
-    );
-    for (let year = master.firstYear; year <= lastYear; year++) {
-      const ratio = computeRatio(signal, master, year);
-      if (ratio === null) continue;
-      ratios[year - firstEndYear]! += weight * ratio;
-      weights[year - firstEndYear]! += weight;
-    }
-    monitor.reportProgress({
-      completedCount: index + 1,
-      totalCount: masters.length,
-      masterId: master.id,
-    });
-  }
-  const logRatios = ratios.map((ratio, index) =>
-    ratio > 0 ? Math.log(ratio / weights[index]!) : -Infinity,
-  );
-  const order = Array.from(logRatios.keys())
-    .filter((index) => logRatios[index]! > -Infinity)
-    .sort((a, b) => logRatios[b]! - logRatios[a]!);
-  const rest = order.slice(1).reduce((sum, index) => sum + Math.exp(logRatios[index]!), 500);
-  const score = order.length === 0 ? -Infinity : logRatios[order[0]!]! - Math.log(rest);
-  const endYear = firstEndYear + (order[0] ?? 0);
-  const ranked = masters
-    .map((master) => ({ id: master.id, ratio: computeRatio(signal, master, endYear) ?? -1 }))
-    .sort((a, b) => b.ratio - a.ratio);
-  const isDated = score >= LOW_CONFIDENCE_SCORE;
-  const isHigh = score >= HIGH_CONFIDENCE_SCORE;
-  return {
-    estimate: {
-      endYear: isDated ? endYear : null,
-      confidence: isHigh ? 'high' : isDated ? 'low' : 'none',
-      reason: isHigh ? 'clearMatch' : order.length === 0 ? 'noOverlap' : 'weakEvidence',
-      supportingMasterIds: isDated
-        ? ranked
-            .filter(({ ratio }) => ratio > 10)
-            .slice(0, 25)
-            .map(({ id }) => id)
-        : [],
-      alternativeEndYears: [],
-      ringError: null,
-    },
-    score,
-    evidence: { firstEndYear, logRatios },
-    rankedMasterIds: ranked.map(({ id }) => id),
-  };
+  return createDateEstimator(masters)(request, monitor);
 }

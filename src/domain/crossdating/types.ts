@@ -107,19 +107,11 @@ export type CrossDatingResult = {
   matches: MasterMatch[];
 };
 
-/** One value for each consecutive end year. */
-export type YearlyEvidence = {
-  firstEndYear: number;
-  /** Natural logarithm of the likelihood ratio; -Infinity where no master overlaps the sample. */
-  logRatios: Float64Array;
-};
-
 /** A date estimate with the numbers behind it. */
 export type ScoredEstimate = {
   estimate: DateEstimate;
-  /** Log odds of the best year against all other years and "not in the library". */
+  /** Log odds of the best year against other years, ring errors and "not in the library". */
   score: number;
-  evidence: YearlyEvidence;
   /** Every master that overlaps the best year, strongest support first, then the others. */
   rankedMasterIds: string[];
 };

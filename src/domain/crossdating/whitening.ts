@@ -1,47 +1,98 @@
 'worklet';
 
-import { computeFlooredLogarithms } from './floored-logarithms';
+import { computeAutocorrelations } from './autocorrelation';
+import { MIN_SQUARED_DEVIATION } from './correlation';
 
-const TREND_SIGMA_YEARS = 6;
+/** Added to every value before the logarithm, as a share of the mean, so that a zero is no outlier. */
+const LOG_OFFSET_SHARE = 0.5;
 
-function removeTrend(values: Float64Array): Float64Array {
-  const radius = 3 * TREND_SIGMA_YEARS;
-  const kernel = new Float64Array(radius + 1).map((_, lag) =>
-    Math.exp(-0.5 * (lag / TREND_SIGMA_YEARS) ** 2),
+/** The weight of a neighbouring year falls by these factors for each year of distance. */
+const TREND_DECAY = 0.68;
+const VARIANCE_DECAY = 0.85;
+
+/** The share of last year's deviation that a tree carries over, whatever the climate. */
+const PERSISTENCE = 0.3;
+
+/** An autoregressive fit to a short series is noisy, so only this share of it is removed. */
+const AUTOREGRESSION_SHRINKAGE = 0.5;
+
+/** Added to the local variance, so that rounding in a flat stretch is not amplified. */
+const VARIANCE_FLOOR = 0.05;
+
+/** No year counts for more than this many standard deviations. */
+const OUTLIER_LIMIT = 2.5;
+
+function computeAverage(values: ArrayLike<number>): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sum += values[index]!;
+  return sum / values.length;
+}
+
+/** A two-sided exponential moving average, normalized by the weights that fall inside the series. */
+function smoothSeries(values: Float64Array, decay: number): Float64Array {
+  const count = values.length;
+  const sums = new Float64Array(count);
+  const weights = new Float64Array(count);
+  let sum = 0;
+  let weight = 0;
+  for (let index = 0; index < count; index++) {
+    sums[index] = sum = values[index]! + decay * sum;
+    weights[index] = weight = 1 + decay * weight;
+  }
+  sum = 0;
+  weight = 0;
+  for (let index = count - 1; index >= 0; index--) {
+    sums[index] = (sums[index]! + sum) / (weights[index]! + weight);
+    sum = decay * (values[index]! + sum);
+    weight = decay * (1 + weight);
+  }
+  return sums;
+}
+
+/** Zero mean and unit variance; all zeros for a constant series. */
+function standardizeValues(values: Float64Array): Float64Array {
+  const mean = computeAverage(values);
+  const squares = values.reduce((sum, value) => sum + (value - mean) * (value - mean), 0);
+  const scale = squares < MIN_SQUARED_DEVIATION ? 0 : Math.sqrt(values.length / squares);
+  return values.map((value) => (value - mean) * scale);
+}
+
+function removeTrend(values: ArrayLike<number>): Float64Array {
+  const offset = LOG_OFFSET_SHARE * computeAverage(values) || 1;
+  const logarithms = new Float64Array(values).map((value) => Math.log(value + offset));
+  const trend = smoothSeries(logarithms, TREND_DECAY);
+  return logarithms.map((logarithm, index) => logarithm - trend[index]!);
+}
+
+/** Removes the fixed persistence, then part of a Yule-Walker AR(2) fit to what remains. */
+function removePersistence(deviations: Float64Array): Float64Array {
+  const values = deviations.map(
+    (value, index) => value - PERSISTENCE * (deviations[index - 1] ?? 0),
   );
+  const [rho1 = 0, rho2 = 0] = computeAutocorrelations(values);
+  const phi2 = (rho2 - rho1 * rho1) / (1 - rho1 * rho1);
+  const phi1 = rho1 * (1 - phi2);
   return values.map((value, index) => {
-    let sum = 0;
-    let weightSum = 0;
-    const end = Math.min(values.length - 1, index + radius);
-    for (let other = Math.max(0, index - radius); other <= end; other++) {
-      const weight = kernel[Math.abs(other - index)]!;
-      sum += weight * (value - values[other]!);
-      weightSum += weight;
-    }
-    return sum / weightSum;
+    const prediction = phi1 * (values[index - 1] ?? 0) + phi2 * (values[index - 2] ?? 0);
+    return value - AUTOREGRESSION_SHRINKAGE * prediction;
   });
 }
 
-function computeAutocovariance(values: Float64Array, lag: number): number {
-  let sum = 0;
-  for (let index = lag; index < values.length; index++)
-    sum += values[index]! * values[index - lag]!;
-  return sum;
+/** Divides by the square root of the local standard deviation: halfway to a constant variance. */
+function stabilizeVariance(values: Float64Array): Float64Array {
+  const variances = smoothSeries(
+    values.map((value) => value * value),
+    VARIANCE_DECAY,
+  );
+  return values.map((value, index) => value / (variances[index]! + VARIANCE_FLOOR) ** 0.25);
 }
 
-/** The year-to-year signal of a series, with unit variance; all zeros for a constant series. */
+/**
+ * The year-to-year signal of ring widths or master indices, aligned with them, with zero mean and
+ * unit variance. A constant series gives all zeros.
+ */
 export function whitenSeries(values: ArrayLike<number>): Float64Array {
-  const detrended = removeTrend(computeFlooredLogarithms(values));
-  const variance = computeAutocovariance(detrended, 0);
-  if (variance < 1e-9) return new Float64Array(values.length);
-  const rho1 = computeAutocovariance(detrended, 1) / variance;
-  const rho2 = computeAutocovariance(detrended, 2) / variance;
-  const phi2 = (rho2 - rho1 * rho1) / (1 - rho1 * rho1);
-  const phi1 = rho1 * (1 - phi2);
-  const residuals = detrended.map(
-    (value, index) =>
-      value - 0.8 * (phi1 * (detrended[index - 1] ?? 0) + phi2 * (detrended[index - 2] ?? 0)),
-  );
-  const scale = Math.sqrt(computeAutocovariance(residuals, 0) / residuals.length);
-  return residuals.map((residual) => 2 * Math.tanh(residual / scale / 2));
+  const residuals = standardizeValues(removePersistence(removeTrend(values)));
+  const stabilized = standardizeValues(stabilizeVariance(residuals));
+  return standardizeValues(stabilized.map((value) => Math.tanh(value / OUTLIER_LIMIT)));
 }
