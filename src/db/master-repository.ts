@@ -35,20 +35,19 @@ export async function listMasterSummaries({ orm }: QueryContext): Promise<Search
 
 /** Changes whenever the result of listMasterSummaries does. */
 export async function getMasterFingerprint({ orm }: QueryContext): Promise<string> {
-  const { id, name, species, region, firstYear, lastYear, version, origin } = masters;
+  const { firstYear, lastYear, name, version, origin } = masters;
   const totals = await orm
     .select({
       masterCount: count(),
       versionSum: sql`total(${version})`,
       // Two library servers may use the same version numbers.
       contentSum: sql`total(${firstYear} + ${lastYear} + length(${name}))`,
-      // The metadata of an own master can change without a new version.
-      ownMetadata: sql`group_concat(json_array(${id}, ${name}, ${species}, ${masters.scientificName},
-        ${region}, ${masters.lat}, ${masters.lon})) filter (where ${origin} = 'own')`,
     })
     .from(masters)
     .get();
-  return JSON.stringify(totals);
+  // The metadata of an own master can change without a new version.
+  const ownMasters = await orm.select(summaryColumns).from(masters).where(eq(origin, 'own'));
+  return JSON.stringify([totals, ownMasters]);
 }
 
 /** The retired masters among `ids`. */

@@ -1,4 +1,4 @@
-import { customType, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { customType, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ChronologyType, Master } from '@/domain/masters/master';
 import type { Region } from '@/domain/region';
@@ -43,7 +43,17 @@ const defineMasterColumns = () => ({
   indices: float64Blob().notNull(),
 });
 
-export const masters = sqliteTable('masters', defineMasterColumns());
+export const masters = sqliteTable('masters', defineMasterColumns(), (table) => [
+  // Covers the library count and the fingerprint, which would otherwise read the whole table.
+  index('masters_origin').on(
+    table.origin,
+    table.retired,
+    table.version,
+    table.firstYear,
+    table.lastYear,
+    table.name,
+  ),
+]);
 
 /** Pages of an unfinished refresh. They move to `masters` once the last page has arrived. */
 export const stagedMasters = sqliteTable('staged_masters', defineMasterColumns());

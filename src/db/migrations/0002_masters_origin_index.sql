@@ -1,0 +1,1 @@
+CREATE INDEX `masters_origin` ON `masters` (`origin`,`retired`,`version`,`first_year`,`last_year`,`name`);
