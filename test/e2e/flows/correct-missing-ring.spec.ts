@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { acceptDate, crossDate, getDateEstimate, startAnalysis } from '../support/cross-date-steps';
+import { acceptDate, crossDate, getDateEstimate } from '../support/cross-date-steps';
 import { getButton, getText, openAppWithLibrary, test } from '../support/fixtures';
 import { importSeries } from '../support/import-steps';
 import { buildTimberWidths } from '../support/library';
@@ -30,9 +30,9 @@ test('a timber with a missing ring dates only after the ring is inserted', async
   await getButton(page, 'Insert ring').click();
   await getButton(page, 'Save rings').click();
   await page.getByTestId('dialog').getByRole('button', { name: /^Save/ }).click();
+  await expect(getText(page, 'Draft')).toBeVisible();
 
-  await getButton(page, 'Cross-date again').click();
-  await startAnalysis(page);
+  await crossDate(page);
   await expect(getDateEstimate(page)).toContainText('1630Reliable date');
   await acceptDate(page);
 

@@ -1,6 +1,6 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -68,10 +68,15 @@ export function OverlayChart(props: OverlayChartProps): ReactElement {
     [widthsUm, series, endYear, mode],
   );
 
-  const pan = (fraction: number): void =>
-    setViewport((current) => panViewport(current, fraction, ringCount));
-  const zoom = (scale: number, focalFraction = 0.5): void =>
-    setViewport((current) => zoomViewport(current, scale, focalFraction, ringCount));
+  const pan = useCallback(
+    (fraction: number) => setViewport((current) => panViewport(current, fraction, ringCount)),
+    [ringCount],
+  );
+  const zoom = useCallback(
+    (scale: number, focalFraction = 0.5) =>
+      setViewport((current) => zoomViewport(current, scale, focalFraction, ringCount)),
+    [ringCount],
+  );
 
   const { startYear } = computeDatedSpan(endYear, ringCount);
   const xDomain: [number, number] = [startYear + viewport.start, startYear + viewport.end];

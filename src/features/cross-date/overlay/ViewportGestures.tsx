@@ -1,7 +1,9 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useMemo, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 import {
   GestureDetector,
+  type PanGestureConfig,
+  type PinchGestureConfig,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -17,27 +19,44 @@ type ViewportGesturesProps = PropsWithChildren<{
 
 const DIRECTION_THRESHOLD_DP = 8;
 
-/** Wraps a Chart. A drag that starts vertically is left to the enclosing scroll view. */
+/**
+ * Wraps a Chart. A drag that starts vertically is left to the enclosing scroll view. The callbacks
+ * must be stable: each new gesture configuration is sent to the native side.
+ */
 export function ViewportGestures({ onPan, onZoom, children }: ViewportGesturesProps): ReactElement {
-  const [width, setWidth] = useState(0);
-  const plotWidth = Math.max(1, width - CHART_MARGINS.left - CHART_MARGINS.right);
-  const pan = usePanGesture({
-    testID: 'overlay-pan',
-    runOnJS: true,
-    activeOffsetX: [-DIRECTION_THRESHOLD_DP, DIRECTION_THRESHOLD_DP],
-    failOffsetY: [-DIRECTION_THRESHOLD_DP, DIRECTION_THRESHOLD_DP],
-    averageTouches: true,
-    onUpdate: (event) => onPan(-event.changeX / plotWidth),
-  });
-  const pinch = usePinchGesture({
-    testID: 'overlay-pinch',
-    runOnJS: true,
-    onUpdate: (event) => onZoom(event.scaleChange, (event.focalX - CHART_MARGINS.left) / plotWidth),
-  });
-  const gestures = useSimultaneousGestures(pan, pinch);
+  const plotWidthRef = useRef(1);
+  // The gesture hooks reset touchAction when they mount, so it is set after the first layout.
+  const [isMeasured, setIsMeasured] = useState(false);
+  const panConfig = useMemo(
+    (): PanGestureConfig => ({
+      testID: 'overlay-pan',
+      runOnJS: true,
+      activeOffsetX: [-DIRECTION_THRESHOLD_DP, DIRECTION_THRESHOLD_DP],
+      failOffsetY: [-DIRECTION_THRESHOLD_DP, DIRECTION_THRESHOLD_DP],
+      averageTouches: true,
+      onUpdate: ({ changeX }) => onPan(-changeX / plotWidthRef.current),
+    }),
+    [onPan],
+  );
+  const pinchConfig = useMemo(
+    (): PinchGestureConfig => ({
+      runOnJS: true,
+      onUpdate: ({ scaleChange, focalX }) =>
+        onZoom(scaleChange, (focalX - CHART_MARGINS.left) / plotWidthRef.current),
+    }),
+    [onZoom],
+  );
+  const gestures = useSimultaneousGestures(usePanGesture(panConfig), usePinchGesture(pinchConfig));
+
+  function measurePlot({ nativeEvent }: LayoutChangeEvent): void {
+    const marginWidth = CHART_MARGINS.left + CHART_MARGINS.right;
+    plotWidthRef.current = Math.max(1, nativeEvent.layout.width - marginWidth);
+    setIsMeasured(true);
+  }
+
   return (
-    <GestureDetector gesture={gestures} touchAction="pan-y">
-      <View collapsable={false} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <GestureDetector gesture={gestures} touchAction={isMeasured ? 'pan-y' : 'none'}>
+      <View collapsable={false} onLayout={measurePlot}>
         {children}
       </View>
     </GestureDetector>
