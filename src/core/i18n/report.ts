@@ -103,9 +103,9 @@ export const reportStrings = {
   method: {
     title: 'Method',
     paragraphs: [
-      'Each series was compared with the masters of its genus at every position that overlaps by 30 years or more. The t-values follow Baillie & Pilcher (1973): widths are indexed as the logarithm of their percentage of a five-year mean, and t is computed from the correlation r of the overlap less its four end years. Sign agreement (Gleichläufigkeit) is the share of year-to-year changes with the same direction.',
+      'Latewood compares a series with the masters of its genus at every position that overlaps by 30 years or more. The t-values follow Baillie & Pilcher (1973): widths are indexed as the logarithm of their percentage of a five-year mean, and t is computed from the correlation r of the overlap less its four end years. Sign agreement (Gleichläufigkeit) is the share of year-to-year changes with the same direction.',
       'The highest t alone does not decide a date, because a search of many masters produces high values by chance. Latewood weighs the evidence of all masters searched for each end year against all other years, and against the possibility that the true year is not covered. It rates a date as reliable only when one year clearly prevails.',
-      'For a site chronology, samples of one genus that match each other were standardized and averaged, and their mean was dated in the same way, or from members that already had a date. No sample was scored against a mean or master that contains it. Years are those of the last measured ring; there is no year 0.',
+      'For a site chronology, samples of one genus that match each other are standardized and averaged, and their mean is dated in the same way, or from members that already have a date. No sample is scored against a mean or master that contains it. Years are those of the last measured ring; there is no year 0.',
     ],
     versions: (appVersion: string | undefined, libraryVersions: number[]): string =>
       `Prepared with Latewood ${appVersion ?? '(development build)'} and master library ${libraryVersions.length === 1 ? 'version' : 'versions'} ${libraryVersions.join(', ')}.`,
