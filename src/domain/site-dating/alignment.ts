@@ -1,17 +1,24 @@
 'worklet';
 
-import { capCorrelation, MIN_SQUARED_DEVIATION } from '../crossdating/correlation';
+import { computeVarianceInflation } from '../crossdating/autocorrelation';
+import {
+  capCorrelation,
+  computeProductSum,
+  MIN_SQUARED_DEVIATION,
+} from '../crossdating/correlation';
 import { MIN_OVERLAP_YEARS } from '../crossdating/overlap';
-import { type SignalMean, sumProducts } from './signal-mean';
+import type { SignalMean } from './signal-mean';
 
 /** The standard deviation of the true Fisher z of a match around its expected value. */
-const MATCH_Z_DEVIATION = 0.16;
+const MATCH_Z_DEVIATION = 0.14;
 
-/** The prior weight of "does not overlap at all", where one fully overlapping position has 1. */
+/** The prior weight of "no overlap at all"; that of the most plausible position is about 1. */
 const UNRELATED_PRIOR_WEIGHT = 100;
 
-/** Timbers of one phase mostly overlap fully: a position has the weight overlapShare ** this. */
+/** The timbers of one building phase mostly overlap fully and end within a few decades. */
 const OVERLAP_PRIOR_EXPONENT = 3;
+const END_YEAR_DEVIATION = 15;
+const DISTANT_END_YEAR_WEIGHT = 0.1;
 
 export type Alignment = {
   /** Added to the years of the moving series, it puts them on the scale of the reference. */
@@ -21,10 +28,10 @@ export type Alignment = {
 };
 
 /** The Fisher z of a correlation, its expected value at the true position, and the pair count. */
-export type Comparison = { z: number; expectedZ: number; yearCount: number };
+type Comparison = { z: number; expectedZ: number; yearCount: number };
 
-function sumRange(cumulative: Float64Array, start: number, count: number): number {
-  return cumulative[start + count]! - cumulative[start]!;
+function sumRange(prefixSums: Float64Array, start: number, count: number): number {
+  return prefixSums[start + count]! - prefixSums[start]!;
 }
 
 /** Null when either mean is constant in the shared years. Whitened series have a mean of 0. */
@@ -42,34 +49,23 @@ export function compareAtShift(
   );
   if (yearCount < MIN_OVERLAP_YEARS) return null;
   const squares =
-    sumRange(moving.cumulativeSquares, movingStart, yearCount) *
-    sumRange(reference.cumulativeSquares, referenceStart, yearCount);
+    sumRange(moving.prefixSquares, movingStart, yearCount) *
+    sumRange(reference.prefixSquares, referenceStart, yearCount);
   if (squares < MIN_SQUARED_DEVIATION) return null;
 
-  const products = sumProducts(
-    moving.values,
-    movingStart,
-    reference.values,
-    referenceStart,
+  const products = computeProductSum(moving.values, reference.values, {
+    sampleStart: movingStart,
+    masterStart: referenceStart,
     yearCount,
-  );
+  });
   const expectedR =
-    (sumRange(moving.cumulativeReliability, movingStart, yearCount) / yearCount) *
-    (sumRange(reference.cumulativeReliability, referenceStart, yearCount) / yearCount);
+    (sumRange(moving.prefixReliability, movingStart, yearCount) / yearCount) *
+    (sumRange(reference.prefixReliability, referenceStart, yearCount) / yearCount);
   return {
     z: Math.atanh(capCorrelation(products / Math.sqrt(squares))),
     expectedZ: Math.atanh(expectedR),
     yearCount,
   };
-}
-
-/** By how much shared autocorrelation widens the distribution of chance matches (Bartlett 1935). */
-export function computeVarianceInflation(first: SignalMean, second: SignalMean): number {
-  const sum = first.autocorrelations.reduce(
-    (total, value, index) => total + value * second.autocorrelations[index]!,
-    0,
-  );
-  return Math.max(1, 1.1 + 2 * sum);
 }
 
 /** Log likelihood ratio of a true position against a chance one. */
@@ -84,6 +80,14 @@ export function computeLogRatio(
     0.5 * Math.log(chanceVariance / matchVariance) +
     (0.5 * z ** 2) / chanceVariance -
     (0.5 * (z - expectedZ - zExcess) ** 2) / matchVariance
+  );
+}
+
+function computeLogPrior(overlapShare: number, endYearDifference: number): number {
+  const endYearWeight = Math.exp(-0.5 * (endYearDifference / END_YEAR_DEVIATION) ** 2);
+  return (
+    OVERLAP_PRIOR_EXPONENT * Math.log(overlapShare) +
+    Math.log(DISTANT_END_YEAR_WEIGHT + endYearWeight)
   );
 }
 
@@ -106,7 +110,10 @@ export function findAlignment(
     );
   const firstShift = referenceSpan.startYear - movingSpan.endYear + MIN_OVERLAP_YEARS - 1;
   const lastShift = referenceSpan.endYear - movingSpan.startYear - MIN_OVERLAP_YEARS + 1;
-  const varianceInflation = computeVarianceInflation(moving, reference);
+  const varianceInflation = computeVarianceInflation(
+    moving.autocorrelations,
+    reference.autocorrelations,
+  );
 
   let bestShift = 0;
   let bestLogWeight = -Infinity;
@@ -118,9 +125,10 @@ export function findAlignment(
       fullOverlap,
       MIN_OVERLAP_YEARS + Math.min(shift - firstShift, lastShift - shift),
     );
+    const endYearDifference = moving.meanEndYear + shift - reference.meanEndYear;
     const logWeight =
       computeLogRatio(comparison, varianceInflation, zExcess) +
-      OVERLAP_PRIOR_EXPONENT * Math.log(overlap / fullOverlap);
+      computeLogPrior(overlap / fullOverlap, endYearDifference);
     otherWeights += Math.exp(Math.min(logWeight, bestLogWeight));
     if (logWeight > bestLogWeight) {
       bestShift = shift;

@@ -1,8 +1,8 @@
 'worklet';
 
-import { estimateDate } from '../crossdating/estimate-date';
+import { createDateEstimator } from '../crossdating/estimate-date';
 import type { PreparedMaster } from '../crossdating/prepare-master';
-import type { ProgressMonitor } from '../crossdating/types';
+import type { DateEstimate, ProgressMonitor } from '../crossdating/types';
 import { type Cluster, createSingleton, sharesSample } from './cluster';
 import { describeGroup, findConflict } from './describe-group';
 import { formGroups } from './form-groups';
@@ -17,6 +17,12 @@ import type {
 } from './types';
 
 const UNGROUPED_MATCH_COUNT = 5;
+
+/**
+ * Stricter than for a single analysis: the samples that fit no group are the ones most likely to
+ * have no date in the library, and many of them are accepted in one step.
+ */
+const MIN_UNGROUPED_SCORE = 4;
 
 /** Each sample is two steps: its comparison with the others, and its proposal. */
 const STEPS_PER_SAMPLE = 2;
@@ -37,14 +43,19 @@ function createLibrarySearch(
       const memberIds = memberSampleIdsByMasterId[master.id];
       return !memberIds || !cluster.some(({ sample }) => memberIds.includes(sample.id));
     });
+  const estimateWithAllMasters = createDateEstimator(masters);
   return {
     location,
     currentYear,
     selectMasters,
     estimateDate: (widthsUm, cluster) => {
+      const selectedMasters = selectMasters(cluster);
+      const estimateDate =
+        selectedMasters.length === masters.length
+          ? estimateWithAllMasters
+          : createDateEstimator(selectedMasters);
       const scoredEstimate = estimateDate(
         { widthsUm, species: cluster[0]!.sample.species, location, currentYear },
-        selectMasters(cluster),
         { isCancelled, reportProgress: () => {} },
       );
       if (scoredEstimate === null) throw new Error(CANCELLATION_MESSAGE);
@@ -59,7 +70,15 @@ function dateAlone(
   search: LibrarySearch,
 ): UngroupedSample {
   const { id, widthsUm, acceptedDate } = singleton[0]!.sample;
-  const { estimate, rankedMasterIds } = search.estimateDate(widthsUm, singleton);
+  const {
+    estimate: ownEstimate,
+    score,
+    rankedMasterIds,
+  } = search.estimateDate(widthsUm, singleton);
+  const estimate: DateEstimate =
+    ownEstimate.confidence === 'high' && score < MIN_UNGROUPED_SCORE
+      ? { ...ownEstimate, confidence: 'low', reason: 'weakEvidence' }
+      : ownEstimate;
   const masters = getMastersById(
     search.selectMasters(singleton),
     rankedMasterIds.slice(0, UNGROUPED_MATCH_COUNT),

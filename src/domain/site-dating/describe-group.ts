@@ -1,24 +1,17 @@
 'worklet';
 
 import { averageTrees, standardizeTree } from '../chronology/build-chronologies';
-import { computeOverlap, MIN_OVERLAP_YEARS } from '../crossdating/overlap';
+import { rankMasters } from '../crossdating/master-ranking';
 import { computePositionStatistics } from '../crossdating/position-statistics';
-import type { PreparedMaster } from '../crossdating/prepare-master';
-import type { DateEstimate } from '../crossdating/types';
-import { type Cluster, getEndYear, getSpan, type PlacedSample } from './cluster';
+import { type Cluster, getEndYear, getSpan } from './cluster';
 import type { MatchedCluster } from './form-groups';
 import { resolveGroupDate } from './group-date';
-import {
-  createMasterMatches,
-  type LibrarySearch,
-  placeReferenceMasters,
-  rankMastersAtYear,
-} from './library-match';
-import { assessMembers, type MemberFit } from './membership';
+import { createMasterMatches, type LibrarySearch, placeReferenceMasters } from './library-match';
+import { proposeMemberDate } from './member-proposal';
+import { assessMembers } from './membership';
 import type { DateConflict, GroupMember, SampleProposal, SiteGroup } from './types';
 
 const GROUP_MATCH_COUNT = 10;
-const MEMBER_MATCH_COUNT = 3;
 
 export function findConflict({
   sampleId,
@@ -48,48 +41,6 @@ function computeFitStatistics(cluster: Cluster): GroupMember['fit'][] {
   });
 }
 
-/** The group's estimate, moved by shiftYears to the member's last ring and limited by its fit. */
-function deriveMemberEstimate(
-  groupEstimate: DateEstimate,
-  shiftYears: number,
-  fit: MemberFit,
-): DateEstimate {
-  if (groupEstimate.endYear === null) return groupEstimate;
-  const estimate = {
-    ...groupEstimate,
-    endYear: groupEstimate.endYear + shiftYears,
-    alternativeEndYears: groupEstimate.alternativeEndYears.map((year) => year + shiftYears),
-    ringError: null,
-  };
-  if (fit.isReliable) return estimate;
-  return { ...estimate, confidence: 'low', reason: fit.ringError ? 'ringError' : 'weakEvidence' };
-}
-
-function createMemberProposal(
-  { sample }: PlacedSample,
-  estimate: DateEstimate,
-  rankedMasters: PreparedMaster[],
-  search: LibrarySearch,
-): SampleProposal {
-  const { endYear } = estimate;
-  const masters = rankedMasters
-    .filter(
-      (master) =>
-        endYear !== null &&
-        computeOverlap(sample.widthsUm.length, master, endYear).yearCount >= MIN_OVERLAP_YEARS,
-    )
-    .slice(0, MEMBER_MATCH_COUNT);
-  const supportingMasterIds = masters
-    .map((master) => master.id)
-    .filter((id) => estimate.supportingMasterIds.includes(id));
-  return {
-    sampleId: sample.id,
-    estimate: { ...estimate, supportingMasterIds },
-    matches: createMasterMatches(sample.widthsUm, endYear, masters, search.location),
-    acceptedEndYear: sample.acceptedDate?.endYear ?? null,
-  };
-}
-
 /** Dates a group by the library or its anchors, and derives the proposal of each member. */
 export function describeGroup(
   { cluster, match }: MatchedCluster,
@@ -109,13 +60,20 @@ export function describeGroup(
   const rankedMasters =
     estimate.endYear === null || estimate.endYear === match.estimate.endYear
       ? match.rankedMasters
-      : rankMastersAtYear(indices, estimate.endYear, match.rankedMasters);
+      : rankMasters(indices, estimate.endYear, match.rankedMasters).map(({ master }) => master);
+  const context = {
+    estimate,
+    clusterEndYear: span.endYear,
+    rankedMasters,
+    location: search.location,
+  };
   const fitStatistics = computeFitStatistics(cluster);
   const members = cluster.map((member, index) => {
     const fit = fits[index]!;
-    const memberEstimate = deriveMemberEstimate(estimate, getEndYear(member) - span.endYear, fit);
     return {
-      ...createMemberProposal(member, memberEstimate, rankedMasters, search),
+      sampleId: member.sample.id,
+      acceptedEndYear: member.sample.acceptedDate?.endYear ?? null,
+      ...proposeMemberDate(member, fit, context),
       relativeStartYear: member.startYear - span.startYear + 1,
       relativeEndYear: getEndYear(member) - span.startYear + 1,
       fit: fitStatistics[index]!,

@@ -16,7 +16,7 @@ import {
 import { mergeClusters } from './merge-clusters';
 
 /** The alignment score at which two samples are averaged on trial, to be confirmed by the library. */
-const MIN_TRIAL_SCORE = -3;
+const MIN_TRIAL_SCORE = -3.5;
 
 export type MatchedCluster = { cluster: Cluster; match: LibraryMatch };
 

@@ -3,17 +3,15 @@
 import { buildChronologies } from '../chronology/build-chronologies';
 import type { Chronology } from '../chronology/types';
 import { computeCandidateTable } from '../crossdating/candidate-table';
-import { computeCorrelation, computeTValue } from '../crossdating/correlation';
 import { computeDistanceKm, getCoordinates } from '../crossdating/distance';
 import { computeOverlap, MIN_OVERLAP_YEARS } from '../crossdating/overlap';
 import type { PreparedMaster } from '../crossdating/prepare-master';
 import type { DateEstimate, MasterMatch, ScoredEstimate } from '../crossdating/types';
-import { whitenSeries } from '../crossdating/whitening';
 import type { Coordinates } from '../region';
 import { type Cluster, getSpan, type PlacedSignal } from './cluster';
 
 /** The best masters of a dated group join the mean that tests its members, as this many trees. */
-const REFERENCE_MASTER_COUNT = 8;
+const REFERENCE_MASTER_COUNT = 5;
 const REFERENCE_MASTER_WEIGHT = 3;
 
 /** The library as one genus of one site sees it. */
@@ -61,22 +59,8 @@ export function matchCluster(cluster: Cluster, search: LibrarySearch): LibraryMa
   return { chronology, estimate, rankedMasters };
 }
 
-/** The masters that overlap values at endYear by 30 years, by descending t of whitened series. */
-export function rankMastersAtYear(
-  values: number[],
-  endYear: number,
-  masters: PreparedMaster[],
-): PreparedMaster[] {
-  const signal = whitenSeries(values);
-  return masters
-    .flatMap((master) => {
-      const overlap = computeOverlap(values.length, master, endYear);
-      if (overlap.yearCount < MIN_OVERLAP_YEARS) return [];
-      const r = computeCorrelation(signal, master.signal, overlap);
-      return r === null ? [] : { master, t: computeTValue(r, overlap.yearCount) };
-    })
-    .sort((first, second) => second.t - first.t)
-    .map(({ master }) => master);
+export function overlapsMaster(values: number[], master: PreparedMaster, endYear: number): boolean {
+  return computeOverlap(values.length, master, endYear).yearCount >= MIN_OVERLAP_YEARS;
 }
 
 /** The best masters of a reliable match, on the year scale of the cluster; else none. */
@@ -85,10 +69,9 @@ export function placeReferenceMasters(cluster: Cluster, match: LibraryMatch): Pl
   if (confidence !== 'high' || endYear === null) return [];
   const span = getSpan(cluster);
   const yearOffset = endYear - span.endYear;
-  const masters = rankMastersAtYear(match.chronology.indices, endYear, match.rankedMasters).slice(
-    0,
-    REFERENCE_MASTER_COUNT,
-  );
+  const masters = match.rankedMasters
+    .slice(0, REFERENCE_MASTER_COUNT)
+    .filter((master) => overlapsMaster(match.chronology.indices, master, endYear));
   // Enough years on each side for a sample that is as long as the cluster.
   const margin = span.endYear - span.startYear;
   return masters.map((master) => {

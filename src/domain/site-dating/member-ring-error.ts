@@ -1,12 +1,14 @@
 'worklet';
 
+import { computeVarianceInflation } from '../crossdating/autocorrelation';
 import { capCorrelation } from '../crossdating/correlation';
-import type { RingError } from '../crossdating/types';
-import { compareAtShift, computeLogRatio, computeVarianceInflation } from './alignment';
+import { computePrefixSums } from '../crossdating/prefix-sums';
+import type { ErrorHypothesis } from '../crossdating/ring-errors';
+import { compareAtShift, computeLogRatio } from './alignment';
 import type { SignalMean } from './signal-mean';
 
 /** How much likelier the series must be with one ring error, anywhere, than without. */
-const MIN_BAYES_FACTOR = 3;
+const MIN_BAYES_FACTOR = 10;
 
 /** The years by which the rings before and after an error belong later than they are placed. */
 const HYPOTHESES = [
@@ -16,11 +18,6 @@ const HYPOTHESES = [
   { kind: 'falseRing', innerShift: 0, outerShift: -1 },
 ] as const;
 
-export type SuspectedRingError = Pick<RingError, 'kind' | 'ringIndex'> & {
-  /** The years by which the last ring belongs later than it is placed. */
-  endShiftYears: number;
-};
-
 /** Entry i sums the products of the first i rings with the reference, shiftYears later. */
 function accumulateProducts(
   member: SignalMean,
@@ -28,28 +25,31 @@ function accumulateProducts(
   shiftYears: number,
 ): Float64Array {
   const offset = member.startYear + shiftYears - reference.startYear;
-  const sums = new Float64Array(member.values.length + 1);
-  for (let index = 0; index < member.values.length; index++) {
-    sums[index + 1] =
-      sums[index]! + member.values[index]! * (reference.values[index + offset] ?? 0);
-  }
-  return sums;
+  return computePrefixSums(
+    member.values.map((value, index) => value * (reference.values[index + offset] ?? 0)),
+  );
 }
 
-/** Tests whether a placed member fits the reference better with a step of one year inside it. */
+/**
+ * Tests whether a placed member fits the reference better with a step of one year inside it. The
+ * corrected end year is on the year scale of the member.
+ */
 export function detectMemberRingError(
   member: SignalMean,
   reference: SignalMean,
-): SuspectedRingError | null {
+): ErrorHypothesis | null {
   const comparison = compareAtShift(member, reference, 0);
   if (comparison === null || comparison.z <= 0) return null;
   const ringCount = member.values.length;
-  const varianceInflation = computeVarianceInflation(member, reference);
+  const varianceInflation = computeVarianceInflation(
+    member.autocorrelations,
+    reference.autocorrelations,
+  );
   const logRatio = computeLogRatio(comparison, varianceInflation, 0);
   const rPerProduct =
     Math.tanh(comparison.z) / accumulateProducts(member, reference, 0)[ringCount]!;
 
-  let bestError: SuspectedRingError | null = null;
+  let bestError = null;
   let bestGain = -Infinity;
   let bayesFactor = 0;
   for (const { kind, innerShift, outerShift } of HYPOTHESES) {
@@ -62,9 +62,11 @@ export function detectMemberRingError(
       bayesFactor += Math.exp(gain) / (HYPOTHESES.length * (ringCount - 2));
       if (gain > bestGain) {
         bestGain = gain;
-        bestError = { kind, ringIndex, endShiftYears: outerShift };
+        bestError = { kind, ringIndex, correctedEndYear: member.sampleSpan.endYear + outerShift };
       }
     }
   }
-  return bayesFactor >= MIN_BAYES_FACTOR ? bestError : null;
+  return bestError && bayesFactor >= MIN_BAYES_FACTOR
+    ? { ...bestError, evidence: bayesFactor }
+    : null;
 }

@@ -1,6 +1,7 @@
 'worklet';
 
 import { MIN_OVERLAP_YEARS } from '../crossdating/overlap';
+import type { ErrorHypothesis } from '../crossdating/ring-errors';
 import { compareAtShift, findAlignment } from './alignment';
 import {
   type Cluster,
@@ -10,20 +11,20 @@ import {
   removeMember,
   shiftCluster,
 } from './cluster';
-import { detectMemberRingError, type SuspectedRingError } from './member-ring-error';
+import { detectMemberRingError } from './member-ring-error';
 import { averageSignals, type SignalMean } from './signal-mean';
 
 /** Alignment scores. Below the first a sample stays out; from the second it shares a "high". */
-const MIN_MEMBER_SCORE = 1;
-export const MIN_RELIABLE_SCORE = 2.5;
+const MIN_MEMBER_SCORE = 0.5;
+export const MIN_RELIABLE_SCORE = 2;
 
 /** A chance match of several samples would misdate them all, so it must score this much more. */
 export const MULTI_SAMPLE_SCORE_MARGIN = 2;
 
-/** Shrinks the estimate of a site's correlation towards the typical one, as this many members. */
-const TYPICAL_SITE_WEIGHT = 2;
+/** Shrinks the estimate of a site's correlation towards the typical one, counted in members. */
+const TYPICAL_SITE_WEIGHT = 1;
 
-export type MemberFit = { isReliable: boolean; ringError: SuspectedRingError | null };
+export type MemberFit = { isReliable: boolean; ringError: ErrorHypothesis | null };
 
 /** A member, the mean of everything else, and how much better than typical the two correlate. */
 type LeaveOneOut = { own: SignalMean; others: SignalMean; zExcess: number };

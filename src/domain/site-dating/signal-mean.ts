@@ -1,10 +1,17 @@
 'worklet';
 
 import { computeSignalShare } from '../chronology/build-chronologies';
+import { computeMean } from '../chronology/means';
+import { computeProductSum } from '../crossdating/correlation';
+import { computePrefixSquares, computePrefixSums } from '../crossdating/prefix-sums';
 import type { YearSpan } from '../years';
-import { type Cluster, getSpan, type PlacedSignal } from './cluster';
+import { type Cluster, getEndYear, getSpan, type PlacedSignal } from './cluster';
 
-const AUTOCORRELATION_LAG_COUNT = 4;
+/**
+ * Far more lags than a library search uses: where the trees of a site share a nearly periodic
+ * pattern, they also match each other well at wrong positions.
+ */
+const LAG_COUNT = 24;
 
 /** The estimated common signal of several series, with the running sums that a scan needs. */
 export type SignalMean = {
@@ -12,26 +19,24 @@ export type SignalMean = {
   values: Float64Array;
   /** The years that samples cover. Masters may extend the values on both sides. */
   sampleSpan: YearSpan;
-  /** Entry i sums the first i years. */
-  cumulativeSquares: Float64Array;
-  /** The same for the expected correlation between the values and the common signal. */
-  cumulativeReliability: Float64Array;
+  /** The mean year of the samples' last rings. */
+  meanEndYear: number;
+  prefixSquares: Float64Array;
+  /** Sums the expected correlation between the values and the common signal. */
+  prefixReliability: Float64Array;
   /** At lags from 1. */
   autocorrelations: number[];
 };
 
-export function sumProducts(
-  first: Float64Array,
-  firstStart: number,
-  second: Float64Array,
-  secondStart: number,
-  count: number,
-): number {
-  const offset = secondStart - firstStart;
-  const end = firstStart + count;
-  let sum = 0;
-  for (let index = firstStart; index < end; index++) sum += first[index]! * second[index + offset]!;
-  return sum;
+function computeLongAutocorrelations(values: Float64Array): number[] {
+  const sumLagProducts = (lag: number): number =>
+    computeProductSum(values, values, {
+      sampleStart: 0,
+      masterStart: lag,
+      yearCount: values.length - lag,
+    });
+  const squares = sumLagProducts(0) || 1;
+  return Array.from({ length: LAG_COUNT }, (_, index) => sumLagProducts(index + 1) / squares);
 }
 
 /** The mean of each year is shrunk by its share of signal, so that thin years count for less. */
@@ -39,36 +44,25 @@ export function averageSignals(cluster: Cluster, masters: readonly PlacedSignal[
   const placements = [...cluster, ...masters];
   const { startYear, endYear } = getSpan(placements);
   const yearCount = endYear - startYear + 1;
-  const values = new Float64Array(yearCount);
+  const sums = new Float64Array(yearCount);
   const depths = new Float64Array(yearCount);
   for (const { signal, weight, startYear: signalStartYear } of placements) {
     const offset = signalStartYear - startYear;
     for (let index = 0; index < signal.length; index++) {
-      values[offset + index]! += weight * signal[index]!;
+      sums[offset + index]! += weight * signal[index]!;
       depths[offset + index]! += weight;
     }
   }
 
-  const cumulativeSquares = new Float64Array(yearCount + 1);
-  const cumulativeReliability = new Float64Array(yearCount + 1);
-  for (let index = 0; index < yearCount; index++) {
-    const signalShare = computeSignalShare(depths[index]!);
-    if (signalShare > 0) values[index]! *= signalShare / depths[index]!;
-    cumulativeSquares[index + 1] = cumulativeSquares[index]! + values[index]! ** 2;
-    cumulativeReliability[index + 1] = cumulativeReliability[index]! + Math.sqrt(signalShare);
-  }
-
-  const autocorrelations = [];
-  for (let lag = 1; lag <= AUTOCORRELATION_LAG_COUNT; lag++) {
-    const covariance = sumProducts(values, 0, values, lag, yearCount - lag);
-    autocorrelations.push(covariance / (cumulativeSquares[yearCount]! || 1));
-  }
+  const signalShares = depths.map((depth) => computeSignalShare(depth));
+  const values = sums.map((sum, index) => (sum * signalShares[index]!) / (depths[index]! || 1));
   return {
     startYear,
     values,
     sampleSpan: getSpan(cluster),
-    cumulativeSquares,
-    cumulativeReliability,
-    autocorrelations,
+    meanEndYear: computeMean(cluster.map((member) => getEndYear(member))),
+    prefixSquares: computePrefixSquares(values),
+    prefixReliability: computePrefixSums(signalShares.map((share) => Math.sqrt(share))),
+    autocorrelations: computeLongAutocorrelations(values),
   };
 }
