@@ -19,7 +19,7 @@ import { buildMaster, buildMatchingWidths } from './records';
 import { seedMasters, seedProject, seedRun, seedSample } from './seed';
 
 /** The signal of a region that the library does not cover. */
-export const UNKNOWN_MASTER = buildMaster({ seed: 5 });
+const UNKNOWN_MASTER = buildMaster({ seed: 5 });
 
 export function buildTimber(
   sampleId: string,

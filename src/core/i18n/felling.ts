@@ -1,7 +1,10 @@
+import { MIN_AGREEMENT_INDEX } from '@/domain/felling/combine-felling-dates';
 import type { FellingDate } from '@/domain/felling/estimate-felling-date';
 import type { SapwoodModel } from '@/domain/felling/sapwood-models';
 import { CREDIBLE_MASS } from '@/domain/felling/year-distribution';
 import { formatYear, formatYearSpan } from '@/domain/years';
+
+import { formatCount, formatPercentage } from './format';
 
 /** "Felled 1429", "Felled 1429–1455 (95.4%)" or "Felled 1439 or later". */
 export function formatFellingDate(date: FellingDate): string {
@@ -21,3 +24,33 @@ export function formatFellingDate(date: FellingDate): string {
 export function formatSapwoodModel({ name, area }: SapwoodModel): string {
   return `${area} (${name})`;
 }
+
+export const fellingStrings = {
+  title: 'Felling dates',
+  report: 'Share report',
+  noDates: {
+    title: 'No dated timbers yet',
+    message: 'A felling date follows from the year of a timber’s last ring. Accept dates first.',
+    action: 'Date all samples',
+  },
+  noModel:
+    'The sapwood models are for European oak. Other wood gets an exact year with a bark edge, and otherwise the earliest possible one.',
+  noOuterRings:
+    'No dated timber has its bark edge or sapwood recorded. Add them under Edit metadata on a sample to narrow its felling date.',
+  timbers: 'Timbers',
+  combine: (label: string): string => `Combine ${label}`,
+  selectAll: 'Select all',
+  deselectAll: 'Deselect all',
+  undated: (count: number): string =>
+    `${formatCount(count, 'undated sample is', 'undated samples are')} not shown.`,
+  userJudgement: 'Dated on your own judgement',
+  timberAgreement: (index: number): string => `Poor agreement: ${formatPercentage(index)}`,
+  combination: {
+    prompt: 'Select timbers that were felled together to combine their dates.',
+    timberCount: (count: number): string => `${formatCount(count, 'timber')} combined`,
+    agreement: (index: number): string => `agreement ${formatPercentage(index)}`,
+    withheld: 'No common felling date',
+    disagreement: (index: number): string =>
+      `Their agreement is ${formatPercentage(Math.floor(index))}; one felling needs at least ${MIN_AGREEMENT_INDEX}%. They may be from different phases, or reused.`,
+  },
+};

@@ -1,4 +1,6 @@
+import type { MasterSummary } from '../masters/master';
 import type { SiteDatingRequest, SiteDatingResult } from '../site-dating/types';
+import { listProposals } from './proposals';
 
 /** The latest dating of all samples of a project. Plain JSON. */
 export type SiteDating = {
@@ -12,3 +14,18 @@ export type SiteDating = {
   request: SiteDatingRequest;
   result: SiteDatingResult;
 };
+
+/** The version of each master that has a table in `result`, by master ID. */
+export function getCitedMasterVersions(
+  result: SiteDatingResult,
+  masters: readonly Pick<MasterSummary, 'id' | 'version'>[],
+): SiteDating['masterVersions'] {
+  const citedIds = new Set(
+    result.genera
+      .flatMap((genus) => [...genus.groups, ...listProposals(genus)])
+      .flatMap(({ matches }) => matches.map(({ masterId }) => masterId)),
+  );
+  return Object.fromEntries(
+    masters.filter(({ id }) => citedIds.has(id)).map(({ id, version }) => [id, version]),
+  );
+}

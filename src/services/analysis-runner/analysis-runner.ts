@@ -6,6 +6,7 @@ import type {
   Progress,
   ReferenceMaster,
 } from '@/domain/crossdating/types';
+import type { SiteDatingRequest, SiteDatingResult } from '@/domain/site-dating/types';
 
 import type { EngineResults, EngineTask } from './engine-tasks';
 
@@ -24,6 +25,12 @@ export type AnalysisRunner = {
     selection: MasterSelection,
     options: RunOptions,
   ) => Promise<CrossDatingResult | null>;
+  /** `selection` must hold the masters of all genera of the request. */
+  dateSite: (
+    request: SiteDatingRequest,
+    selection: MasterSelection,
+    options: RunOptions,
+  ) => Promise<SiteDatingResult | null>;
 };
 
 /** Passes a task to executeTask in another runtime, and resolves to its result. */
@@ -76,5 +83,7 @@ export function createAnalysisRunner(sendTask: EngineHost): AnalysisRunner {
         selection,
         options,
       ),
+    dateSite: (request, selection, options) =>
+      runAnalysis({ kind: 'dateSite', request, masterIds: getIds(selection) }, selection, options),
   };
 }

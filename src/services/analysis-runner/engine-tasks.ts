@@ -10,18 +10,22 @@ import type {
   ProgressMonitor,
   ReferenceMaster,
 } from '@/domain/crossdating/types';
+import { dateSite } from '@/domain/site-dating/date-site';
+import type { SiteDatingRequest, SiteDatingResult } from '@/domain/site-dating/types';
 
 export type ResidentMasters = Map<string, PreparedMaster>;
 
 export type EngineTask =
   | { kind: 'storeMasters'; masters: ReferenceMaster[] }
   | { kind: 'evictMasters'; masterIds: string[] }
-  | { kind: 'crossDateSample'; request: CrossDatingRequest; masterIds: string[] };
+  | { kind: 'crossDateSample'; request: CrossDatingRequest; masterIds: string[] }
+  | { kind: 'dateSite'; request: SiteDatingRequest; masterIds: string[] };
 
 export type EngineResults = {
   storeMasters: null;
   evictMasters: null;
   crossDateSample: CrossDatingResult | null;
+  dateSite: SiteDatingResult | null;
 };
 
 const PROGRESS_INTERVAL_MILLISECONDS = 100;
@@ -61,6 +65,12 @@ export function executeTask(
       return null;
     case 'crossDateSample':
       return crossDateSample(
+        task.request,
+        getMasters(residentMasters, task.masterIds),
+        throttleProgress(monitor),
+      );
+    case 'dateSite':
+      return dateSite(
         task.request,
         getMasters(residentMasters, task.masterIds),
         throttleProgress(monitor),
