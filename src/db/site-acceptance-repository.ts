@@ -42,7 +42,8 @@ function getSearch(
   return {
     method: groupSampleIds ? 'siteChronology' : 'singleSample',
     searchedMasterIds: genus.searchedMasterIds.filter(
-      (id) => !request.memberSampleIdsByMasterId[id]?.some((member) => scoredSampleIds.includes(member)),
+      (id) =>
+        !request.memberSampleIdsByMasterId[id]?.some((member) => scoredSampleIds.includes(member)),
     ),
   };
 }
@@ -67,7 +68,9 @@ async function acceptProposal(
     libraryVersion: dating.libraryVersion,
   };
   const run = await insertRun(transaction, newRun, matches);
-  const analysis = (await listRunAnalyses(transaction, run.id))[findAcceptableMatchIndex(proposal)]!;
+  const analysis = (await listRunAnalyses(transaction, run.id))[
+    findAcceptableMatchIndex(proposal)
+  ]!;
   await acceptDate(transaction, analysis.id, estimate.endYear);
 }
 
@@ -94,7 +97,8 @@ export function saveGroupAsMaster(
   fields: Pick<Master, 'name' | 'species' | 'sourceText'>,
 ): Promise<Master> {
   return database.runTransaction(async (transaction) => {
-    if (!canSaveAsMaster(group)) throw new RangeError('group must have an undisputed reliable date');
+    if (!canSaveAsMaster(group))
+      throw new RangeError('group must have an undisputed reliable date');
     const { region, lat, lon } = (await requireCurrentRecords(transaction, dating)).project;
     const { firstYear, indices, sampleDepth, treeCount } = group.chronology;
     return createOwnMaster(transaction, {

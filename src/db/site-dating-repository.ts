@@ -84,7 +84,8 @@ export async function listSiteSamples(
   const userJudgedIds = await listUserJudgedSampleIds(context, projectId);
   const toSiteSample = ({ id, species, widthsUm, datedEndYear }: Sample): SiteSample => {
     const confidence = userJudgedIds.has(id) ? 'low' : 'high';
-    const acceptedDate = datedEndYear === null ? null : ({ endYear: datedEndYear, confidence } as const);
+    const acceptedDate =
+      datedEndYear === null ? null : ({ endYear: datedEndYear, confidence } as const);
     return { id, species, widthsUm, acceptedDate };
   };
   return (await listProjectSamples(context, projectId)).map(toSiteSample);

@@ -30,7 +30,11 @@ function describeModel(modelId: string | null, location: Coordinates | null): st
   return model ? strings.suggestion(formatSapwoodModel(model)) : strings.noNearbyModel;
 }
 
-export function SapwoodModelField({ modelId, location, onChange }: SapwoodModelFieldProps): ReactElement {
+export function SapwoodModelField({
+  modelId,
+  location,
+  onChange,
+}: SapwoodModelFieldProps): ReactElement {
   return (
     <SelectField
       label={strings.sapwoodModel}

@@ -26,7 +26,11 @@ export function TimberRow(props: TimberRowProps): ReactElement {
       <Column align="center" style={styles.leading}>
         {leading}
       </Column>
-      <Touchable aria-label={`${label}. ${description}`} onPress={() => onPress()} style={styles.content}>
+      <Touchable
+        aria-label={`${label}. ${description}`}
+        onPress={() => onPress()}
+        style={styles.content}
+      >
         <Row wrap justify="space-between" style={styles.line}>
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.label}>
             {label}

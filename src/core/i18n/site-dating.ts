@@ -31,7 +31,8 @@ export const siteDatingStrings = {
   running: 'Dating the samples',
   tooFewSamples: {
     title: 'At least two samples are needed',
-    message: 'Site dating compares samples with each other. Cross-date a single one from its own page.',
+    message:
+      'Site dating compares samples with each other. Cross-date a single one from its own page.',
     action: 'Import series',
   },
   search: (sampleCount: number, masterCount: number, region: Region): string =>
@@ -53,19 +54,24 @@ export const siteDatingStrings = {
     size: (timberCount: number, yearCount: number): string =>
       `${formatCount(timberCount, 'timber')} over ${formatCount(yearCount, 'year')}`,
     evidence: 'Best matches',
-    bestMatch: (masterName: string, t: number): string => `t ${formatStatistic(t)} on ${masterName}`,
+    bestMatch: (masterName: string, t: number): string =>
+      `t ${formatStatistic(t)} on ${masterName}`,
     bases: {
       library: 'The last year of the timbers’ mean, dated against the masters.',
-      anchors: 'Dated by its timbers that already have a date, and no more reliable than that date.',
-      floating: 'Floating: the timbers match each other, but their mean has no reliable date. Their relative positions are kept.',
+      anchors:
+        'Dated by its timbers that already have a date, and no more reliable than that date.',
+      floating:
+        'Floating: the timbers match each other, but their mean has no reliable date. Their relative positions are kept.',
     } satisfies Record<SiteGroup['basis'], string>,
     anchors: (labels: string[]): string => `Already dated: ${labels.join(', ')}.`,
-    matchesAt: (endYear: number): string => `The mean of the timbers on each master, ending in ${formatYear(endYear)}.`,
+    matchesAt: (endYear: number): string =>
+      `The mean of the timbers on each master, ending in ${formatYear(endYear)}.`,
     conflictTitle: (count: number): string =>
       count === 1 ? 'A date conflicts with this group' : `${count} dates conflict with this group`,
     conflict: (label: string, { acceptedEndYear, proposedEndYear }: DateConflict): string =>
       `${label} is dated to ${formatYear(acceptedEndYear)} but fits the group at ${formatYear(proposedEndYear)}.`,
-    conflictAdvice: 'Accepted dates are kept. Check the rings, or remove the timber from the group.',
+    conflictAdvice:
+      'Accepted dates are kept. Check the rings, or remove the timber from the group.',
     saveAsMaster: 'Save as my master',
     savedAsMaster: 'Saved as my master',
   },

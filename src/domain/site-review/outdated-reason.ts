@@ -1,11 +1,11 @@
+import { listProposals } from './proposals';
+import type { SiteDating } from './site-dating';
 import type { MasterSummary } from '../masters/master';
 import { getGenusKey } from '../masters/species';
 import { getProjectLocation, type Project } from '../projects/project';
 import type { Sample } from '../samples/sample';
 import { areWidthsEqual } from '../samples/sample-rules';
 import type { SiteSample } from '../site-dating/types';
-import { listProposals } from './proposals';
-import type { SiteDating } from './site-dating';
 
 export type OutdatedReason = 'samplesChanged' | 'mastersChanged' | 'projectChanged';
 
@@ -34,14 +34,22 @@ function isSampleUnchanged(
 }
 
 /** The analyzed samples that were edited, redated or deleted since. */
-export function listChangedSampleIds({ request, result }: SiteDating, samples: readonly Sample[]): string[] {
+export function listChangedSampleIds(
+  { request, result }: SiteDating,
+  samples: readonly Sample[],
+): string[] {
   const samplesById = new Map(samples.map((sample) => [sample.id, sample]));
   const proposedEndYears = new Map(
-    result.genera.flatMap(listProposals).map(({ sampleId, estimate }) => [sampleId, estimate.endYear]),
+    result.genera
+      .flatMap(listProposals)
+      .map(({ sampleId, estimate }) => [sampleId, estimate.endYear]),
   );
   return request.genera
     .flatMap((genus) => genus.samples)
-    .filter((sample) => !isSampleUnchanged(sample, samplesById.get(sample.id), proposedEndYears.get(sample.id)))
+    .filter(
+      (sample) =>
+        !isSampleUnchanged(sample, samplesById.get(sample.id), proposedEndYears.get(sample.id)),
+    )
     .map(({ id }) => id);
 }
 

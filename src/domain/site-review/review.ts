@@ -1,7 +1,11 @@
-import type { SapwoodModel } from '../felling/sapwood-models';
-import { getProjectSapwoodModel } from '../felling/select-sapwood-model';
 import type { Candidate } from '../crossdating/types';
+import type { SapwoodModel } from '../felling/sapwood-models';
 import type { Incremental } from '../incremental';
+import { findOutdatedReason, type OutdatedReason, type SiteRecords } from './outdated-reason';
+import { getProposalState, type ProposalState } from './proposals';
+import type { SiteDating } from './site-dating';
+import { createDatedTimber, createFloatingTimber, type Timber } from './timber';
+import { getProjectSapwoodModel } from '../felling/select-sapwood-model';
 import type { Sample } from '../samples/sample';
 import type {
   DateConflict,
@@ -10,10 +14,6 @@ import type {
   SiteGroup,
   UngroupedSample,
 } from '../site-dating/types';
-import { findOutdatedReason, type OutdatedReason, type SiteRecords } from './outdated-reason';
-import { getProposalState, type ProposalState } from './proposals';
-import type { SiteDating } from './site-dating';
-import { createDatedTimber, createFloatingTimber, type Timber } from './timber';
 
 export type ReviewedSample = {
   sample: Sample;
@@ -64,9 +64,15 @@ function createMemberTimber(
 }
 
 /** A master that was changed or deleted since is no longer evidence. */
-function listGroupMatches({ matches, estimate }: SiteGroup, dating: SiteDating, records: SiteRecords): GroupMatch[] {
+function listGroupMatches(
+  { matches, estimate }: SiteGroup,
+  dating: SiteDating,
+  records: SiteRecords,
+): GroupMatch[] {
   return matches.flatMap(({ masterId, candidates }) => {
-    const master = records.masters.find(({ id, version }) => id === masterId && version === dating.masterVersions[id]);
+    const master = records.masters.find(
+      ({ id, version }) => id === masterId && version === dating.masterVersions[id],
+    );
     const candidate = candidates.find(({ endYear }) => endYear === estimate.endYear);
     return master && candidate ? [{ masterId, masterName: master.name, candidate }] : [];
   });
@@ -111,7 +117,14 @@ export function* buildSiteReview(
       const members = yield* reviewMembers(group);
       if (members.length === 0) continue;
       const matches = listGroupMatches(group, dating, records);
-      groups.push({ number: ++groupCount, genus, searchedMasterCount: searchedMasterIds.length, group, members, matches });
+      groups.push({
+        number: ++groupCount,
+        genus,
+        searchedMasterCount: searchedMasterIds.length,
+        group,
+        members,
+        matches,
+      });
     }
     const ungroupedSamples = genusDating.ungroupedSamples.flatMap(reviewUngroupedSample);
     genera.push({ genus, tMatrix, groups, ungroupedSamples });

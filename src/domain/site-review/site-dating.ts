@@ -1,6 +1,6 @@
+import { listProposals } from './proposals';
 import type { MasterSummary } from '../masters/master';
 import type { SiteDatingRequest, SiteDatingResult } from '../site-dating/types';
-import { listProposals } from './proposals';
 
 /** The latest dating of all samples of a project. Plain JSON. */
 export type SiteDating = {

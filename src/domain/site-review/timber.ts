@@ -40,7 +40,9 @@ export function* listDatedTimbers(
   samples: readonly Sample[],
   model: SapwoodModel | null,
 ): Incremental<DatedTimber[]> {
-  const timbers = yield* mapIncrementally(samples.filter(isDated), (sample) => createDatedTimber(sample, model));
+  const timbers = yield* mapIncrementally(samples.filter(isDated), (sample) =>
+    createDatedTimber(sample, model),
+  );
   return timbers.sort((first, second) => first.endYear - second.endYear);
 }
 
@@ -61,5 +63,11 @@ export function combineTimbers(
   model: SapwoodModel | null,
 ): TimberCombination | null {
   if (timbers.length < 2) return null;
-  return { ...combineFellingDates(timbers.map(({ sample }) => sample), model), timbers };
+  return {
+    ...combineFellingDates(
+      timbers.map(({ sample }) => sample),
+      model,
+    ),
+    timbers,
+  };
 }

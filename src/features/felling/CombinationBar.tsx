@@ -26,7 +26,11 @@ function renderResult({ fellingDate, agreementIndex, timbers }: TimberCombinatio
   );
 }
 
-export function CombinationBar({ combination }: { combination: TimberCombination | null }): ReactElement {
+export function CombinationBar({
+  combination,
+}: {
+  combination: TimberCombination | null;
+}): ReactElement {
   return (
     <ActionBar>
       {combination ? (

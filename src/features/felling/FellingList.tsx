@@ -3,7 +3,12 @@ import { type ReactElement, useMemo } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
-import { BAR_TICK_COUNT, BarAxis, BarLegend, BARS_PER_AXIS } from '@/components/graphics/BarDiagram';
+import {
+  BAR_TICK_COUNT,
+  BarAxis,
+  BarLegend,
+  BARS_PER_AXIS,
+} from '@/components/graphics/BarDiagram';
 import { fitBarScale } from '@/components/graphics/bar-diagram-geometry';
 import { CardSlice, Divider } from '@/components/layout/Card';
 import { LIST_CONTENT_STYLE } from '@/components/layout/ScreenContainer';
@@ -71,7 +76,9 @@ export function FellingList(props: FellingListProps): ReactElement {
       <FellingRow
         {...{ timber, scale, isSelected }}
         isUserJudgement={userJudgedSampleIds.has(id)}
-        agreementIndex={combination?.sampleAgreementIndices[combination.timbers.indexOf(timber)] ?? null}
+        agreementIndex={
+          combination?.sampleAgreementIndices[combination.timbers.indexOf(timber)] ?? null
+        }
         onToggle={() => onSelect(isSelected ? otherIds : [...otherIds, id])}
       />
     );

@@ -33,7 +33,9 @@ export function FellingRow(props: FellingRowProps): ReactElement {
     <TimberRow
       label={sampleId}
       description={[describeTimber(timber), ...notes].join('. ')}
-      leading={<Checkbox label={strings.combine(sampleId)} checked={isSelected} onChange={onToggle} />}
+      leading={
+        <Checkbox label={strings.combine(sampleId)} checked={isSelected} onChange={onToggle} />
+      }
       trailing={<AppText variant="label">{formatFellingDate(timber.fellingDate)}</AppText>}
       onPress={() => router.push(`/sample/${id}`)}
     >

@@ -32,7 +32,11 @@ function FellingDates({ overview }: { overview: FellingOverview }): ReactElement
   const { project, model, timbers } = overview;
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   const combination = useMemo(
-    () => combineTimbers(timbers.filter(({ sample }) => selectedIds.includes(sample.id)), model),
+    () =>
+      combineTimbers(
+        timbers.filter(({ sample }) => selectedIds.includes(sample.id)),
+        model,
+      ),
     [timbers, selectedIds, model],
   );
 

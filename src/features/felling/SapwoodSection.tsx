@@ -22,7 +22,9 @@ export function SapwoodSection({ overview }: { overview: FellingOverview }): Rea
   const hasEuropeanOak =
     project.region === 'EU' &&
     timbers.some(({ sample }) => resolveGenus(sample.species) === 'Quercus');
-  const hasOuterRings = timbers.some((timber) => timber.barkEdge || timber.sapwoodRingCount !== null);
+  const hasOuterRings = timbers.some(
+    (timber) => timber.barkEdge || timber.sapwoodRingCount !== null,
+  );
 
   if (!hasEuropeanOak) return <Banner tone="info" message={strings.noModel} />;
   return (

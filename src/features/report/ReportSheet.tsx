@@ -65,7 +65,9 @@ function ReportOutline({ report }: { report: Report }): ReactElement {
         {strings.contents}
       </AppText>
       {dates.length === 0 && <Banner tone="warning" message={strings.noDates} />}
-      {userJudgementCount > 0 && <Banner tone="warning" message={strings.userJudgements(userJudgementCount)} />}
+      {userJudgementCount > 0 && (
+        <Banner tone="warning" message={strings.userJudgements(userJudgementCount)} />
+      )}
       {dates.length > 1 && (
         <Banner
           tone="info"
@@ -89,10 +91,18 @@ export function ReportSheet({ projectId, combinedSampleIds }: ReportSheetProps):
   const report = query.status === 'loaded' ? query.data : null;
   const hasSamples = report !== null && report.samples.length > 0;
   return (
-    <BottomSheet title={strings.title} height={SHEET_HEIGHT} footer={hasSamples && <ShareBar report={report} />}>
+    <BottomSheet
+      title={strings.title}
+      height={SHEET_HEIGHT}
+      footer={hasSamples && <ShareBar report={report} />}
+    >
       <QueryView query={query}>
         {(loadedReport) =>
-          hasSamples ? <ReportOutline report={loadedReport} /> : <EmptyState {...strings.noSamples} />
+          hasSamples ? (
+            <ReportOutline report={loadedReport} />
+          ) : (
+            <EmptyState {...strings.noSamples} />
+          )
         }
       </QueryView>
     </BottomSheet>

@@ -14,6 +14,8 @@ function toMarkup(value: HtmlValue): string {
 /** Escapes each interpolated string. False, null and undefined render nothing. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
   // Indentation would be most of a large report.
-  const parts = literals.map((literal, index) => literal.replace(/\n\s+/g, '\n') + toMarkup(values[index]));
+  const parts = literals.map(
+    (literal, index) => literal.replace(/\n\s+/g, '\n') + toMarkup(values[index]),
+  );
   return { markup: parts.join('') };
 }

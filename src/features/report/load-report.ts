@@ -23,7 +23,11 @@ function citeMatch({ masterName, masterSourceText }: Analysis, candidate: Candid
 }
 
 /** The other masters of the run that have the accepted year in their table. */
-async function loadOtherMatches(database: Database, accepted: Analysis, endYear: number): Promise<CitedMatch[]> {
+async function loadOtherMatches(
+  database: Database,
+  accepted: Analysis,
+  endYear: number,
+): Promise<CitedMatch[]> {
   return (await listRunAnalyses(database, accepted.runId))
     .filter(({ id }) => id !== accepted.id)
     .flatMap((analysis) =>
@@ -49,7 +53,10 @@ async function loadDate(database: Database, timber: DatedTimber): Promise<Report
 }
 
 /** The groups of the latest site dating whose own members are unchanged. */
-async function listCurrentGroups(dating: SiteDating, records: SiteRecords): Promise<ReviewedGroup[]> {
+async function listCurrentGroups(
+  dating: SiteDating,
+  records: SiteRecords,
+): Promise<ReviewedGroup[]> {
   const changedIds = listChangedSampleIds(dating, records.samples);
   const { genera } = await runInTimeSlices(buildSiteReview(dating, records));
   return genera
@@ -62,9 +69,15 @@ function isGroupAccepted({ members }: ReviewedGroup): boolean {
   return members.some(({ state, conflict }) => state === 'dated' && conflict === null);
 }
 
-async function loadChronology(database: Database, group: ReviewedGroup): Promise<ReportedChronology> {
+async function loadChronology(
+  database: Database,
+  group: ReviewedGroup,
+): Promise<ReportedChronology> {
   const matches = group.matches.slice(0, CHRONOLOGY_MATCH_COUNT);
-  const masters = await loadMasters(database, matches.map(({ masterId }) => masterId));
+  const masters = await loadMasters(
+    database,
+    matches.map(({ masterId }) => masterId),
+  );
   const { endYear } = matches[0]!.candidate;
   return {
     genus: group.genus,
@@ -97,7 +110,11 @@ function listDatedSets(dates: ReportedDate[]): TimberSet[] {
 }
 
 function toFloatingSet({ genus, number, members }: ReviewedGroup): TimberSet {
-  const timbers = members.map(({ timber, sample }) => ({ ...timber, sample, isUserJudgement: false }));
+  const timbers = members.map(({ timber, sample }) => ({
+    ...timber,
+    sample,
+    isUserJudgement: false,
+  }));
   return { genus, floatingGroupNumber: number, timbers };
 }
 
@@ -122,15 +139,23 @@ export async function loadReport(
   for (const group of groups.filter(isGroupAccepted)) {
     if (group.matches.length > 0) chronologies.push(await loadChronology(database, group));
   }
-  const floatingGroups = groups.filter((group) => group.group.basis === 'floating' && !isGroupAccepted(group));
+  const floatingGroups = groups.filter(
+    (group) => group.group.basis === 'floating' && !isGroupAccepted(group),
+  );
 
   return {
     project,
     model,
     dates,
     chronologies,
-    samples: records.samples.map((sample) => ({ sample, date: datesBySampleId.get(sample.id) ?? null })),
+    samples: records.samples.map((sample) => ({
+      sample,
+      date: datesBySampleId.get(sample.id) ?? null,
+    })),
     timberSets: [...listDatedSets(dates), ...floatingGroups.map(toFloatingSet)],
-    combination: combineTimbers(timbers.filter(({ sample }) => combinedSampleIds.includes(sample.id)), model),
+    combination: combineTimbers(
+      timbers.filter(({ sample }) => combinedSampleIds.includes(sample.id)),
+      model,
+    ),
   };
 }

@@ -30,7 +30,10 @@ export function* renderReport(report: Report, stamp: ReportStamp): Incremental<s
     <html lang="en">
       <head>
         <meta charset="utf-8" />
-        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; style-src 'unsafe-inline'"
+        />
         <title>${report.project.name} – ${reportStrings.kind}</title>
         ${REPORT_STYLE}
       </head>

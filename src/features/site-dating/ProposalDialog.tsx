@@ -58,12 +58,18 @@ function ProposalEvidence({ entry }: { entry: ReviewedSample }): ReactElement {
           message={dateEstimateStrings.ringErrorMessage(ringError)}
         />
       )}
-      {warning && !ringError && <Banner tone={entry.conflict ? 'error' : 'warning'} message={warning} />}
+      {warning && !ringError && (
+        <Banner tone={entry.conflict ? 'error' : 'warning'} message={warning} />
+      )}
     </>
   );
 }
 
-export function ProposalDialog({ entry, onSetExcluded, onClose }: ProposalDialogProps): ReactElement {
+export function ProposalDialog({
+  entry,
+  onSetExcluded,
+  onClose,
+}: ProposalDialogProps): ReactElement {
   const { sample, timber } = entry;
   const isMember = timber !== null;
   const closeBefore = (action: () => void) => (): void => {

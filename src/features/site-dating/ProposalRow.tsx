@@ -69,29 +69,29 @@ export function ProposalRow(props: ProposalRowProps): ReactElement {
   const description = [status, years, timber && describeTimber(timber), warning, exclusionNote];
 
   return (
-      <TimberRow
-        label={sample.sampleId}
-        description={description.filter(Boolean).join('. ')}
- leading={renderLeading(props)}
-        onPress={onPress}
-        trailing={
-          <Row wrap style={{ flexShrink: 1, rowGap: 0 }}>
-            {renderBadge(entry)}
-            {years && <AppText variant="label">{years}</AppText>}
-          </Row>
-        }
-      >
-        {timber && scale && <TimberBar timber={timber} scale={scale} />}
-        {warning && (
-          <AppText variant="caption" color={entry.conflict ? 'errorForeground' : 'matchWeak'}>
-            {warning}
-          </AppText>
-        )}
-        {exclusionNote && (
-          <AppText variant="caption" color="foregroundMuted">
-            {exclusionNote}
-          </AppText>
-        )}
-      </TimberRow>
+    <TimberRow
+      label={sample.sampleId}
+      description={description.filter(Boolean).join('. ')}
+      leading={renderLeading(props)}
+      onPress={onPress}
+      trailing={
+        <Row wrap style={{ flexShrink: 1, rowGap: 0 }}>
+          {renderBadge(entry)}
+          {years && <AppText variant="label">{years}</AppText>}
+        </Row>
+      }
+    >
+      {timber && scale && <TimberBar timber={timber} scale={scale} />}
+      {warning && (
+        <AppText variant="caption" color={entry.conflict ? 'errorForeground' : 'matchWeak'}>
+          {warning}
+        </AppText>
+      )}
+      {exclusionNote && (
+        <AppText variant="caption" color="foregroundMuted">
+          {exclusionNote}
+        </AppText>
+      )}
+    </TimberRow>
   );
 }

@@ -56,7 +56,9 @@ export function ReviewActionBar({
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const possibleSamples = selectedSamples.filter(({ state }) => state === 'possible');
-  const hasDates = review.genera.flatMap(listReviewedSamples).some(({ state }) => state === 'dated');
+  const hasDates = review.genera
+    .flatMap(listReviewedSamples)
+    .some(({ state }) => state === 'dated');
   const label = strings.accept.action(selectedSamples.length);
 
   const accept = useAction(async () => {
@@ -98,7 +100,9 @@ export function ReviewActionBar({
       >
         <AppText variant="bodyMedium">
           {possibleSamples
-            .map(({ sample, proposal }) => strings.accept.date(sample.sampleId, proposal.estimate.endYear!))
+            .map(({ sample, proposal }) =>
+              strings.accept.date(sample.sampleId, proposal.estimate.endYear!),
+            )
             .join('\n')}
         </AppText>
       </ConfirmationDialog>

@@ -38,7 +38,11 @@ function Notice({ review, onStartAgain }: ReviewListProps): ReactElement | null 
   return (
     <View style={styles.spaced}>
       {outdatedReason ? (
-        <Banner tone="warning" title={strings.outdated.title} message={strings.outdated[outdatedReason]} />
+        <Banner
+          tone="warning"
+          title={strings.outdated.title}
+          message={strings.outdated[outdatedReason]}
+        />
       ) : (
         <Banner
           tone="info"
@@ -70,7 +74,9 @@ function renderContent(item: ReviewItem, props: ReviewListProps): ReactElement {
           entry={item.entry}
           scale={item.scale}
           isSelected={props.isSelected(item.entry)}
-          onSelect={isLocked ? null : (isSelected) => props.onSelect(item.entry.sample.id, isSelected)}
+          onSelect={
+            isLocked ? null : (isSelected) => props.onSelect(item.entry.sample.id, isSelected)
+          }
           onPress={() => onOpenDialog({ kind: 'sample', entry: item.entry })}
         />
       );
@@ -103,8 +109,8 @@ function renderContent(item: ReviewItem, props: ReviewListProps): ReactElement {
 function renderItem(item: ReviewItem, props: ReviewListProps): ReactElement {
   const content = renderContent(item, props);
   if (item.kind === 'genus' || item.kind === 'groupHeader') {
- return <View style={styles.spaced}>{content}</View>;
-}
+    return <View style={styles.spaced}>{content}</View>;
+  }
   const isFirst = (item.kind === 'axis' && item.isFirst) || item.kind === 'ungroupedHeader';
   const isLast = item.kind === 'groupFooter' || (item.kind === 'sample' && item.isLast);
   return (

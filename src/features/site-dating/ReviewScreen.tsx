@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
-import { Column } from '@/components/layout/Stack';
 import { ScreenContainer } from '@/components/layout/ScreenContainer';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Column } from '@/components/layout/Stack';
 import { siteDatingStrings as strings } from '@/core/i18n/site-dating';
 import { SPACING } from '@/core/theme/dimensions';
 import type { OwnMasterMembers } from '@/db/site-dating-repository';
@@ -36,7 +36,12 @@ const VIEW_OPTIONS = (['groups', 'tValues'] as const).map((value) => ({
   label: strings.views[value],
 }));
 
-export function ReviewScreen({ project, review, ownMasters, run }: ReviewScreenProps): ReactElement {
+export function ReviewScreen({
+  project,
+  review,
+  ownMasters,
+  run,
+}: ReviewScreenProps): ReactElement {
   const [view, setView] = useState<'groups' | 'tValues'>('groups');
   const [dialog, setDialog] = useState<ReviewDialog | null>(null);
   // Only the user's own choices are kept, so that a new result selects its reliable dates anew.
@@ -45,7 +50,9 @@ export function ReviewScreen({ project, review, ownMasters, run }: ReviewScreenP
   const isLocked = run.isRunning || review.outdatedReason !== null;
 
   const isSelected = ({ sample, state }: ReviewedSample): boolean =>
-    state === 'reliable' ? choices[sample.id] !== false : state === 'possible' && !!choices[sample.id];
+    state === 'reliable'
+      ? choices[sample.id] !== false
+      : state === 'possible' && !!choices[sample.id];
   const startAgain = (): void => void run.start(excludedSampleIds);
 
   function setExcluded(sampleId: string, isExcluded: boolean): void {

@@ -27,10 +27,17 @@ type SaveMasterDialogProps = {
   onClose: () => void;
 };
 
-export function SaveMasterDialog({ project, dating, group, onClose }: SaveMasterDialogProps): ReactElement {
+export function SaveMasterDialog({
+  project,
+  dating,
+  group,
+  onClose,
+}: SaveMasterDialogProps): ReactElement {
   const { database } = useAppState();
   const showToast = useToast();
-  const [name, setName] = useState(strings.defaultName(project.siteName || project.name, group.genus));
+  const [name, setName] = useState(
+    strings.defaultName(project.siteName || project.name, group.genus),
+  );
   const [error, setError] = useState<string>();
 
   const save = useAction(async () => {

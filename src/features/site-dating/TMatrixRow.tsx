@@ -23,7 +23,13 @@ export function TMatrixHeader({ columnIndices }: { columnIndices: number[] }): R
   return (
     <Row aria-hidden gap="none" justify="flex-end" style={styles.header}>
       {columnIndices.map((index) => (
-        <AppText key={index} variant="captionStrong" color="foregroundMuted" align="center" style={cellSize}>
+        <AppText
+          key={index}
+          variant="captionStrong"
+          color="foregroundMuted"
+          align="center"
+          style={cellSize}
+        >
           {index + 1}
         </AppText>
       ))}
@@ -38,7 +44,12 @@ type TMatrixRowProps = {
   tValues: (number | null)[];
 };
 
-export function TMatrixRow({ labels, rowIndex, columnIndices, tValues }: TMatrixRowProps): ReactElement {
+export function TMatrixRow({
+  labels,
+  rowIndex,
+  columnIndices,
+  tValues,
+}: TMatrixRowProps): ReactElement {
   const styles = useStyles();
   const cellSize = useCellSize();
   const cellDescriptions = columnIndices.flatMap((index) => {
@@ -46,7 +57,12 @@ export function TMatrixRow({ labels, rowIndex, columnIndices, tValues }: TMatrix
     return t === null ? [] : siteDatingStrings.matrix.cell(labels[index]!, t);
   });
   return (
-    <Row accessible aria-label={[labels[rowIndex], ...cellDescriptions].join(', ')} gap="none" align="stretch">
+    <Row
+      accessible
+      aria-label={[labels[rowIndex], ...cellDescriptions].join(', ')}
+      gap="none"
+      align="stretch"
+    >
       <Row grow gap="xs" style={styles.label}>
         <AppText variant="caption" color="foregroundMuted" style={styles.number}>
           {rowIndex + 1}

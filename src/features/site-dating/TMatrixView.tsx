@@ -23,7 +23,9 @@ function TMatrix({ genus }: { genus: ReviewedGenus }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const [firstIndex, setFirstIndex] = useState(0);
   const { sampleIds, tValues } = genus.tMatrix;
-  const labelsById = new Map(listReviewedSamples(genus).map(({ sample }) => [sample.id, sample.sampleId]));
+  const labelsById = new Map(
+    listReviewedSamples(genus).map(({ sample }) => [sample.id, sample.sampleId]),
+  );
   const labels = sampleIds.map((id) => labelsById.get(id) ?? strings.deletedSample);
 
   const freeWidth = width - 2 * SPACING.lg - MATRIX_LABEL_WIDTH;
@@ -88,7 +90,10 @@ export function TMatrixView({ genera }: { genera: ReviewedGenus[] }): ReactEleme
           <SelectField
             label={strings.genus}
             hidesLabel
-            options={genera.map((entry) => ({ value: entry.genus, label: formatGenus(entry.genus) }))}
+            options={genera.map((entry) => ({
+              value: entry.genus,
+              label: formatGenus(entry.genus),
+            }))}
             value={genus.genus}
             onChange={setGenusName}
           />

@@ -20,7 +20,9 @@ function listGroupItems(group: ReviewedGroup): ReviewItem[] {
   const items: ReviewItem[] = [{ kind: 'groupHeader', key: `header-${group.number}`, group }];
   group.members.forEach((entry, index) => {
     const key = entry.sample.id;
-    if (index % BARS_PER_AXIS === 0) { items.push({ kind: 'axis', key: `axis-${key}`, timbers, scale, isFirst: index === 0 }); }
+    if (index % BARS_PER_AXIS === 0) {
+      items.push({ kind: 'axis', key: `axis-${key}`, timbers, scale, isFirst: index === 0 });
+    }
     items.push({ kind: 'sample', key, entry, scale, isLast: false });
   });
   return [...items, { kind: 'groupFooter', key: `footer-${group.number}`, group, timbers }];

@@ -19,7 +19,9 @@ export async function dateAllSamples(page: Page) {
 
 export async function acceptSiteDates(page: Page) {
   await getButton(page, /^Accept \d+ dates?$/).click();
-  await expect(getText(page, /^\d+ dates? accepted\.$/)).toBeVisible();
+  await expect(getText(page, /^\d+ dates? accepted\.$/)).toBeVisible({
+    timeout: DATING_TIMEOUT_MILLISECONDS,
+  });
 }
 
 /** Starts on the report sheet. The preview's download holds the HTML that a phone would print. */

@@ -29,9 +29,20 @@ const BARS_PER_BLOCK = 22;
 function renderShapes(shapes: BarShape[], width: number, description: string): Html {
   const paths = shapes.map(
     ({ path, fill, stroke, strokeWidth }) =>
-      html`<path d="${path}" fill="${fill ? STANDARD_COLORS[fill] : 'none'}" stroke="${STANDARD_COLORS[stroke]}" stroke-width="${strokeWidth}" />`,
+      html`<path
+        d="${path}"
+        fill="${fill ? STANDARD_COLORS[fill] : 'none'}"
+        stroke="${STANDARD_COLORS[stroke]}"
+        stroke-width="${strokeWidth}"
+      />`,
   );
-  return html`<svg viewBox="0 0 ${width} ${TIMBER_BAR_HEIGHT}" role="img" aria-label="${description}">${paths}</svg>`;
+  return html`<svg
+    viewBox="0 0 ${width} ${TIMBER_BAR_HEIGHT}"
+    role="img"
+    aria-label="${description}"
+  >
+    ${paths}
+  </svg>`;
 }
 
 function renderBar(timber: ReportedTimber, scale: SpanScale): Html {
@@ -39,7 +50,9 @@ function renderBar(timber: ReportedTimber, scale: SpanScale): Html {
   const years = fellingDate ? formatFellingDate(fellingDate) : formatYearSpan(startYear, endYear);
   return html`<tr>
     <th>${sample.sampleId}</th>
-    <td>${renderShapes(buildBarShapes(timber, scale, BAR_WIDTH), BAR_WIDTH, describeTimber(timber))}</td>
+    <td>
+      ${renderShapes(buildBarShapes(timber, scale, BAR_WIDTH), BAR_WIDTH, describeTimber(timber))}
+    </td>
     <td>${markUserJudgement(years, isUserJudgement)}</td>
   </tr>`;
 }
@@ -58,7 +71,10 @@ function renderBlock(timbers: ReportedTimber[], scale: SpanScale): Html {
 
 function renderLegend(timbers: ReportedTimber[]): Html {
   const items = buildBarLegend(timbers).map(
-    ({ part, shape }) => html`<span>${renderShapes([shape], BAR_SYMBOL_WIDTH, '')}${barDiagramStrings.parts[part]}</span>`,
+    ({ part, shape }) =>
+      html`<span
+        >${renderShapes([shape], BAR_SYMBOL_WIDTH, '')}${barDiagramStrings.parts[part]}</span
+      >`,
   );
   return html`<div class="legend key">${items}</div>`;
 }
@@ -72,7 +88,9 @@ export function* renderBarDiagrams(sets: readonly TimberSet[]): Incremental<Html
       (timbers) => renderBlock(timbers, scale),
     );
     blocks.push(
-      html`<div class="unbroken">${renderSetHeading(set)}${renderLegend(set.timbers)}${firstBlock}</div>`,
+      html`<div class="unbroken">
+        ${renderSetHeading(set)}${renderLegend(set.timbers)}${firstBlock}
+      </div>`,
       ...otherBlocks,
     );
   }

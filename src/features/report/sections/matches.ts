@@ -22,7 +22,9 @@ const COLUMN_HEADINGS = html`<th>${strings.master}</th>
 
 function renderMatchCells(match: CitedMatch, citations: Citations): Html {
   const { endYear, overlap, t, r, glk } = match.candidate;
-  return html`<td>${match.masterName} <span class="muted">[${citations.indexOf(getCitation(match)) + 1}]</span></td>
+  return html`<td>
+      ${match.masterName} <span class="muted">[${citations.indexOf(getCitation(match)) + 1}]</span>
+    </td>
     <td class="number">${formatYear(endYear)}</td>
     <td class="number">${overlap}</td>
     <td class="number"><b>${formatStatistic(t)}</b></td>
@@ -36,23 +38,43 @@ function renderChronology(chronology: ReportedChronology, citations: Citations):
   return html`<div class="unbroken">
     <h3>${markUserJudgement(title, isUserJudgement)}</h3>
     <table>
-      <thead><tr>${COLUMN_HEADINGS}</tr></thead>
-      <tbody>${matches.map((match) => html`<tr>${renderMatchCells(match, citations)}</tr>`)}</tbody>
+      <thead>
+        <tr>
+          ${COLUMN_HEADINGS}
+        </tr>
+      </thead>
+      <tbody>
+        ${matches.map(
+          (match) =>
+            html`<tr>
+              ${renderMatchCells(match, citations)}
+            </tr>`,
+        )}
+      </tbody>
     </table>
     <p class="key">${strings.members(memberLabels)}</p>
   </div>`;
 }
 
-function renderSampleRows({ timber, acceptance, matches }: ReportedDate, citations: Citations): Html[] {
+function renderSampleRows(
+  { timber, acceptance, matches }: ReportedDate,
+  citations: Citations,
+): Html[] {
   const label = markUserJudgement(timber.sample.sampleId, acceptance.isUserJudgement);
   return matches.map(
-    (match, index) => html`<tr><th>${index === 0 && label}</th>${renderMatchCells(match, citations)}</tr>`,
+    (match, index) =>
+      html`<tr>
+        <th>${index === 0 && label}</th>
+        ${renderMatchCells(match, citations)}
+      </tr>`,
   );
 }
 
 export function* renderMatches({ chronologies, dates }: Report): Incremental<Html | null> {
   if (dates.length === 0) return null;
-  const citations = [...new Set([...chronologies, ...dates].flatMap(({ matches }) => matches.map(getCitation)))];
+  const citations = [
+    ...new Set([...chronologies, ...dates].flatMap(({ matches }) => matches.map(getCitation))),
+  ];
   const sampleRows = yield* mapIncrementally(dates, (date) => renderSampleRows(date, citations));
   return html`<section>
     <h2>${strings.title}</h2>
@@ -60,10 +82,19 @@ export function* renderMatches({ chronologies, dates }: Report): Incremental<Htm
     <h3>${strings.samples}</h3>
     <p class="key lead">${strings.key}</p>
     <table>
-      <thead><tr><th>${strings.sample}</th>${COLUMN_HEADINGS}</tr></thead>
-      <tbody>${sampleRows}</tbody>
+      <thead>
+        <tr>
+          <th>${strings.sample}</th>
+          ${COLUMN_HEADINGS}
+        </tr>
+      </thead>
+      <tbody>
+        ${sampleRows}
+      </tbody>
     </table>
     <h3>${strings.sources}</h3>
-    <ol class="sources">${citations.map((citation) => html`<li>${citation}</li>`)}</ol>
+    <ol class="sources">
+      ${citations.map((citation) => html`<li>${citation}</li>`)}
+    </ol>
   </section>`;
 }

@@ -4,7 +4,10 @@ import { buildLinePath, getExtent, getYearTicks } from '@/components/graphics/ch
 import { formatStatistic } from '@/core/i18n/format';
 import { reportStrings } from '@/core/i18n/report';
 import { STANDARD_COLORS as colors } from '@/core/theme/colors';
-import { BAILLIE_PILCHER_MARGIN, computeBailliePilcherIndices } from '@/domain/crossdating/baillie-pilcher';
+import {
+  BAILLIE_PILCHER_MARGIN,
+  computeBailliePilcherIndices,
+} from '@/domain/crossdating/baillie-pilcher';
 import { type Incremental, mapIncrementally } from '@/domain/incremental';
 
 import { type Html, html } from '../html';
@@ -38,12 +41,22 @@ function renderChart({ timber, acceptance }: ReportedDate): Html {
   const xScale = scaleLinear([firstYear, lastYear], [16, WIDTH - 16]);
   const yScale = scaleLinear([lowest, highest], [PLOT_HEIGHT - 2, 2]).clamp(true);
   const ticks = getYearTicks(firstYear, lastYear, TICK_COUNT);
-  const gridPath = ticks.map(({ value }) => `M${xScale(value).toFixed(1)} 0V${PLOT_HEIGHT}`).join('');
+  const gridPath = ticks
+    .map(({ value }) => `M${xScale(value).toFixed(1)} 0V${PLOT_HEIGHT}`)
+    .join('');
 
   return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" fill="none" stroke-linejoin="round">
     <path d="${gridPath}M0 ${PLOT_HEIGHT}H${WIDTH}" stroke="${colors.divider}" />
-    <path d="${buildLinePath(sampleCurve, firstYear, xScale, yScale)}" stroke="${colors.chartSample}" stroke-width="1.6" />
-    <path d="${buildLinePath(masterCurve, firstYear, xScale, yScale)}" stroke="${colors.chartMaster}" stroke-width="0.8" />
+    <path
+      d="${buildLinePath(sampleCurve, firstYear, xScale, yScale)}"
+      stroke="${colors.chartSample}"
+      stroke-width="1.6"
+    />
+    <path
+      d="${buildLinePath(masterCurve, firstYear, xScale, yScale)}"
+      stroke="${colors.chartMaster}"
+      stroke-width="0.8"
+    />
     ${renderYearLabels(ticks, xScale, HEIGHT - 3)}
   </svg>`;
 }
@@ -53,7 +66,9 @@ function renderOverlay(date: ReportedDate): Html {
   return html`<div class="overlay unbroken">
     <div class="overlay-caption">
       <b>${markUserJudgement(timber.sample.sampleId, acceptance.isUserJudgement)}</b>
-      <span class="muted">${strings.caption(matches[0]!.masterName, formatStatistic(acceptance.candidate.t))}</span>
+      <span class="muted"
+        >${strings.caption(matches[0]!.masterName, formatStatistic(acceptance.candidate.t))}</span
+      >
     </div>
     ${renderChart(date)}
   </div>`;
@@ -62,5 +77,9 @@ function renderOverlay(date: ReportedDate): Html {
 export function* renderOverlays(dates: readonly ReportedDate[]): Incremental<Html | null> {
   const [firstOverlay, ...overlays] = yield* mapIncrementally(dates, renderOverlay);
   if (!firstOverlay) return null;
-  return renderSection(strings.title, [html`<p class="key">${strings.key}</p>${firstOverlay}`, ...overlays]);
+  return renderSection(strings.title, [
+    html`<p class="key">${strings.key}</p>
+      ${firstOverlay}`,
+    ...overlays,
+  ]);
 }

@@ -23,7 +23,8 @@ function renderDateCells(date: ReportedDate | null): Html {
 
 function renderRow({ sample, date }: ReportedSample): Html {
   const { sampleId, species, widthsUm, ringCount, pith, barkEdge, sapwoodRingCount } = sample;
-  const meanWidthMm = widthsUm.reduce((sum, width) => sum + width, 0) / ringCount / MICROMETRES_PER_UNIT.mm;
+  const meanWidthMm =
+    widthsUm.reduce((sum, width) => sum + width, 0) / ringCount / MICROMETRES_PER_UNIT.mm;
   return html`<tr>
     <th>${sampleId}</th>
     <td class="species">${species}</td>
@@ -56,7 +57,9 @@ export function* renderSampleTable(samples: readonly ReportedSample[]): Incremen
           <th>${columns.method}</th>
         </tr>
       </thead>
-      <tbody>${rows}</tbody>
+      <tbody>
+        ${rows}
+      </tbody>
     </table>
     <p class="key">${strings.key} ${hasUserJudgement && strings.userJudgementKey}</p>
   </section>`;

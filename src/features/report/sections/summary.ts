@@ -27,13 +27,22 @@ export function renderHeader(project: Project, { createdAt }: ReportStamp): Html
     <div class="kind">${reportStrings.kind}</div>
     <h1>${project.name}</h1>
     <div class="facts">
-      ${facts.map(([label, value]) => html`<div><div class="label">${label}</div>${value}</div>`)}
+      ${facts.map(
+        ([label, value]) =>
+          html`<div>
+            <div class="label">${label}</div>
+            ${value}
+          </div>`,
+      )}
     </div>
   </header>`;
 }
 
 function renderFigure(label: string, value: string): Html {
-  return html`<div><div class="label">${label}</div><div class="figure-value">${value}</div></div>`;
+  return html`<div>
+    <div class="label">${label}</div>
+    <div class="figure-value">${value}</div>
+  </div>`;
 }
 
 function getEarliestYear(date: FellingDate): number {
@@ -44,13 +53,16 @@ function getEarliestYear(date: FellingDate): number {
 function renderFellingFigure(dates: ReportedDate[], combination: TimberCombination | null): Html {
   if (combination?.fellingDate) {
     const isUserJudgement = dates.some(
-      ({ timber, acceptance }) => acceptance.isUserJudgement && combination.timbers.includes(timber),
+      ({ timber, acceptance }) =>
+        acceptance.isUserJudgement && combination.timbers.includes(timber),
     );
     const text = markUserJudgement(formatFellingDate(combination.fellingDate), isUserJudgement);
     return renderFigure(strings.combinedFelling, text);
   }
   const { timber, acceptance } = dates.reduce((latest, date) =>
-    getEarliestYear(date.timber.fellingDate) > getEarliestYear(latest.timber.fellingDate) ? date : latest,
+    getEarliestYear(date.timber.fellingDate) > getEarliestYear(latest.timber.fellingDate)
+      ? date
+      : latest,
   );
   const text = markUserJudgement(formatFellingDate(timber.fellingDate), acceptance.isUserJudgement);
   return renderFigure(strings.latestFelling(timber.sample.sampleId), text);
@@ -77,12 +89,19 @@ export function renderSummary({ project, samples, dates, timberSets, combination
   ];
   return html`<section>
     <h2>${strings.title}</h2>
-    ${span && html`<div class="figures">
-      ${renderFigure(strings.datedCount, strings.fraction(dates.length, samples.length))}
-      ${renderFigure(strings.span, formatYearSpan(span.startYear, span.endYear))}
-      ${renderFellingFigure(dates, combination)}
-    </div>`}
+    ${
+      span &&
+      html`<div class="figures">
+        ${renderFigure(strings.datedCount, strings.fraction(dates.length, samples.length))}
+        ${renderFigure(strings.span, formatYearSpan(span.startYear, span.endYear))}
+        ${renderFellingFigure(dates, combination)}
+      </div>`
+    }
     <p>${sentences.filter(Boolean).join(' ')}</p>
-    ${project.notes && html`<h3>${strings.notes}</h3><div class="notes">${project.notes}</div>`}
+    ${
+      project.notes &&
+      html`<h3>${strings.notes}</h3>
+        <div class="notes">${project.notes}</div>`
+    }
   </section>`;
 }

@@ -1,8 +1,8 @@
 import { reportStrings } from '@/core/i18n/report';
 import { formatMatrixT } from '@/core/i18n/site-dating';
+import { splitIntoBatches } from '@/db/batches';
 import { WEAK_MIN_T } from '@/domain/crossdating/flags';
 import { computePositionStatistics } from '@/domain/crossdating/position-statistics';
-import { splitIntoBatches } from '@/db/batches';
 import { type Incremental, mapIncrementally } from '@/domain/incremental';
 
 import { type Html, html } from '../html';
@@ -30,7 +30,12 @@ function* renderBlock(rows: NumberedTimber[], columns: NumberedTimber[]): Increm
   const renderedRows: Html[] = [];
   for (const row of rows) {
     const cells = yield* mapIncrementally(columns, (column) => renderCell(row, column));
-    renderedRows.push(html`<tr><th><span class="muted">${row.number}</span> ${row.sample.sampleId}</th>${cells}</tr>`);
+    renderedRows.push(
+      html`<tr>
+        <th><span class="muted">${row.number}</span> ${row.sample.sampleId}</th>
+        ${cells}
+      </tr>`,
+    );
   }
   const width = LABEL_WIDTH_PERCENTAGE + columns.length * CELL_WIDTH_PERCENTAGE;
   return html`<table class="matrix unbroken" style="width: ${width}%">
@@ -40,7 +45,9 @@ function* renderBlock(rows: NumberedTimber[], columns: NumberedTimber[]): Increm
         ${columns.map(({ number }) => html`<th>${number}</th>`)}
       </tr>
     </thead>
-    <tbody>${renderedRows}</tbody>
+    <tbody>
+      ${renderedRows}
+    </tbody>
   </table>`;
 }
 
@@ -50,10 +57,14 @@ function* renderMatrix(set: TimberSet): Incremental<Html[]> {
   const timberBlocks = splitIntoBatches(numberedTimbers, BLOCK_SIZE);
   const blocks: Html[] = [];
   for (const [index, rows] of timberBlocks.entries()) {
-    for (const columns of timberBlocks.slice(0, index + 1)) blocks.push(yield* renderBlock(rows, columns));
+    for (const columns of timberBlocks.slice(0, index + 1))
+      blocks.push(yield* renderBlock(rows, columns));
   }
   const key = html`<p class="key">${reportStrings.matrix.key}</p>`;
-  return [html`<div class="unbroken">${renderSetHeading(set)}${key}${blocks[0]}</div>`, ...blocks.slice(1)];
+  return [
+    html`<div class="unbroken">${renderSetHeading(set)}${key}${blocks[0]}</div>`,
+    ...blocks.slice(1),
+  ];
 }
 
 export function* renderTMatrices(sets: readonly TimberSet[]): Incremental<Html | null> {
