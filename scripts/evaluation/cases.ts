@@ -1,5 +1,4 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-
 import * as v from 'valibot';
 
 import { MIN_OVERLAP_YEARS } from '@/domain/crossdating/overlap';

@@ -3,8 +3,8 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import type { DatedSeries } from '@/domain/chronology/types';
 
-import type { Site } from '../library/read-itrdb';
 import type { SampleCase } from './cases';
+import type { Site } from '../library/read-itrdb';
 
 export const CASE_SETS = ['dating', 'historic', 'ring-errors'] as const;
 type CaseSet = (typeof CASE_SETS)[number];

@@ -6,7 +6,7 @@ import type { Overlap } from './overlap';
 export const MIN_SQUARED_DEVIATION = 1e-9;
 
 /** Keeps t finite for identical series, as dplPy does. */
-const MAX_CORRELATION = 0.999999;
+export const MAX_CORRELATION = 0.999999;
 
 export function capCorrelation(r: number): number {
   if (r > MAX_CORRELATION) return MAX_CORRELATION;

@@ -1,7 +1,7 @@
 'worklet';
 
 import { computeVarianceInflation } from './autocorrelation';
-import { capCorrelation } from './correlation';
+import { MAX_CORRELATION } from './correlation';
 import { MIN_OVERLAP_YEARS } from './overlap';
 import type { Reference } from './reference';
 
@@ -55,10 +55,12 @@ export function measurePosition(
   if (reliability < MIN_RELIABILITY) return null;
 
   const minSquares = MIN_VARIANCE_SHARE * yearCount;
+  const minReferenceSquares = minSquares * reliability;
   const sampleSquares = sample.prefixSquares[end - lag]! - sample.prefixSquares[start - lag]!;
   const referenceSquares = prefixSquares[end]! - prefixSquares[start]!;
   const squaredNorm =
-    Math.max(sampleSquares, minSquares) * Math.max(referenceSquares, minSquares * reliability);
+    (sampleSquares > minSquares ? sampleSquares : minSquares) *
+    (referenceSquares > minReferenceSquares ? referenceSquares : minReferenceSquares);
   return { yearCount, reliability, squaredNorm };
 }
 
@@ -76,7 +78,7 @@ export function computeLikelihoodRatio(
   if (productSum <= 0) return 0;
   const { yearCount, reliability, squaredNorm } = position;
   const { mean, standardDeviation } = reference.matchPrior;
-  const r = capCorrelation(productSum / Math.sqrt(squaredNorm));
+  const r = Math.min(productSum / Math.sqrt(squaredNorm), MAX_CORRELATION);
   const z = Math.log((1 + r) / (1 - r)) / 2;
   const nullVariance = nullVarianceFactor / (yearCount - 3);
   const matchVariance = nullVariance + standardDeviation * standardDeviation * reliability;

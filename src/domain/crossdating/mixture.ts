@@ -7,6 +7,7 @@ import {
   measurePosition,
   type WhitenedSample,
 } from './likelihood';
+import { MIN_OVERLAP_YEARS } from './overlap';
 import type { Reference } from './reference';
 
 /**
@@ -48,15 +49,18 @@ export function addReference(
   const nullVarianceFactor = computeNullVarianceFactor(sample, reference);
   const weightPerYear = priorWeight / sample.signal.length;
   const offset = reference.firstYear - firstEndYear;
-  const end = Math.min(offset + productSums.length, weightedRatios.length);
-  for (let index = offset; index < end; index++) {
+  const margin = MIN_OVERLAP_YEARS - 1;
+  const end = Math.min(offset + productSums.length - margin, weightedRatios.length);
+  for (let index = offset + margin; index < end; index++) {
     const position = measurePosition(sample, reference, firstEndYear + index);
     if (position === null) continue;
     const weight = weightPerYear * position.yearCount * position.reliability;
+    coveringWeights[index]! += weight;
     const productSum = productSums[index - offset]!;
+    if (productSum <= 0) continue;
     const term =
       weight * computeLikelihoodRatio(productSum, position, reference, nullVarianceFactor);
-    coveringWeights[index]! += weight;
+
     weightedRatios[index]! += term;
     if (term > bestTerms[index]!) {
       bestTerms[index] = term;

@@ -18,6 +18,9 @@ const ERROR_PRIOR_ODDS = 0.1;
 /** The pairs of adjacent end years that are examined. */
 const YEAR_PAIR_COUNT = 8;
 
+/** An even split keeps about half of the logarithmic evidence, so a weaker pair cannot win. */
+const MIN_PAIR_SCORE_SHARE = 1 / 3;
+
 /** An error nearer to an end than this leaves too few shifted rings to be seen. */
 const END_MARGIN_RINGS = 4;
 
@@ -99,12 +102,12 @@ function scanBreaks(
 }
 
 function locateError(terms: Float64Array): number {
+  const sums = computePrefixSums(terms);
   const rangeSums = terms.map((term, index) => {
     const start = Math.max(0, index - LOCATION_TOLERANCE_RINGS);
+    const end = Math.min(terms.length, index + LOCATION_TOLERANCE_RINGS + 1);
     // The ring's own term counts twice, so a sharp peak is reported exactly.
-    return terms
-      .subarray(start, index + LOCATION_TOLERANCE_RINGS + 1)
-      .reduce((sum, value) => sum + value, term);
+    return term + sums[end]! - sums[start]!;
   });
   return selectHighest(rangeSums, 1)[0]!;
 }
@@ -153,7 +156,11 @@ export function findErrorHypotheses(evidence: YearlyEvidence): ErrorHypothesis[]
     if (earlyRatio < 0 || lateRatio < 0) return -Infinity;
     return Math.log1p(earlyRatio) + Math.log1p(lateRatio);
   });
-  return selectHighest(pairScores, YEAR_PAIR_COUNT)
+  const yearIndices = selectHighest(pairScores, YEAR_PAIR_COUNT);
+  return yearIndices
+    .filter(
+      (yearIndex) => pairScores[yearIndex]! >= MIN_PAIR_SCORE_SHARE * pairScores[yearIndices[0]!]!,
+    )
     .flatMap((yearIndex) => examineYearPair(evidence, yearIndex))
     .sort((first, second) => second.evidence - first.evidence);
 }

@@ -6,12 +6,12 @@ import type { Confidence, EstimateReason } from './types';
 import type { YearlyEvidence } from './yearly-evidence';
 
 /** The prior weight of "the true date is not in the library", counted in end years. */
-const ABSENT_DATE_WEIGHT = 100;
+const ABSENT_DATE_WEIGHT = 300;
 
 /** Thresholds on the log odds of the best hypothesis against all others. */
-const HIGH_CONFIDENCE_SCORE = 1.8;
+const HIGH_CONFIDENCE_SCORE = 1.2;
 const LOW_CONFIDENCE_SCORE = -0.5;
-const RING_ERROR_SCORE = 0;
+const RING_ERROR_SCORE = 1;
 
 /** Another year is listed when it has at least this share of the best year's evidence. */
 const ALTERNATIVE_EVIDENCE_SHARE = 0.1;

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { computeCandidateTable } from '@/domain/crossdating/candidate-table';
 
-import { computeReferenceTable } from '../../../scripts/benchmarks/reference-table';
 import { CLIMATE_MASTER, createNoise, createWidths, getClimate } from './series';
+import { computeReferenceTable } from '../../../scripts/benchmarks/reference-table';
 
 const WIDTHS_UM = createWidths(getClimate(1450, 1589), 0.7, 2);
 
