@@ -8,7 +8,7 @@ import {
   setDatabaseFault,
   test,
 } from '../support/fixtures';
-import { LIBRARY_RECORDS, serveLibrary } from '../support/library';
+import { LIBRARY_RECORDS, serveLibrary, SMALL_LIBRARY } from '../support/library';
 
 async function openMaster(page: Page, name: string) {
   await page.getByLabel('Search masters').fill(name);
@@ -16,8 +16,12 @@ async function openMaster(page: Page, name: string) {
   await expect(getText(page, 'Ring-width index')).toBeVisible();
 }
 
-test.describe('with the whole library', () => {
-  test.use({ library: 'server' });
+test.describe('with a library', () => {
+  // The masters of churches have the longest names.
+  const records = LIBRARY_RECORDS.filter(
+    (record) => SMALL_LIBRARY.includes(record) || /church|monastery/i.test(record.name),
+  );
+  test.use({ library: { records } });
 
   test('Library and Master detail', async ({ page, capture }) => {
     await openAppWithLibrary(page);
