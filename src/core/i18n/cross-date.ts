@@ -46,7 +46,7 @@ export const crossDateStrings = {
     supporting: (endYear: number): string => `Supporting ${formatYear(endYear)}`,
     bestMatches: 'Closest matches',
     others: 'Other masters searched',
-    distance: (distanceKm: number): string => `${formatInteger(Math.round(distanceKm))} km away`,
+    distance: (distanceKm: number): string => `${formatInteger(Math.round(distanceKm))} km`,
     position: ({ endYear, t, overlap }: Candidate): string =>
       `${formatYear(endYear)} · t ${formatStatistic(t)} · ${overlap} years overlap`,
   },

@@ -103,11 +103,11 @@ export function SelectableMasterList(props: SelectableMasterListProps): ReactEle
     );
   }
 
-  // No keyExtractor: FlashList 2.3 calls it with undefined when a search empties this list.
   return (
     <FlashList
       data={items}
       renderItem={renderItem}
+      keyExtractor={(item) => (item === AXIS_ITEM ? item : `master ${item.id}`)}
       getItemType={(item) => typeof item}
       stickyHeaderIndices={scale ? STICKY_INDICES : undefined}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

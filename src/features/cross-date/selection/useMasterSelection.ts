@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { CrossDateSetup } from '@/db/cross-date-repository';
 import {
@@ -65,7 +65,6 @@ export function useMasterSelection(
     return { ...defaultSelection, origin: 'default' };
   });
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const { scope, selectedIds } = selection;
 
   const scopeMasters = useMemo(
@@ -73,8 +72,8 @@ export function useMasterSelection(
     [availableMasters, scope],
   );
   const listedMasters = useMemo(
-    () => filterMasters(scopeMasters, { searchText: deferredSearchText }),
-    [scopeMasters, deferredSearchText],
+    () => filterMasters(scopeMasters, { searchText }),
+    [scopeMasters, searchText],
   );
   const selectedMasters = scopeMasters.filter(({ id }) => selectedIds.has(id));
   const listedSelectedCount = listedMasters.filter(({ id }) => selectedIds.has(id)).length;
