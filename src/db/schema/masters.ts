@@ -56,4 +56,6 @@ export const masters = sqliteTable('masters', defineMasterColumns(), (table) => 
 ]);
 
 /** Pages of an unfinished refresh. They move to `masters` once the last page has arrived. */
-export const stagedMasters = sqliteTable('staged_masters', defineMasterColumns());
+export const stagedMasters = sqliteTable('staged_masters', defineMasterColumns(), (table) => [
+  index('staged_masters_version').on(table.version),
+]);

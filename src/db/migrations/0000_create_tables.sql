@@ -53,6 +53,7 @@ CREATE TABLE `masters` (
 	`indices` blob NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `masters_origin` ON `masters` (`origin`,`retired`,`version`,`first_year`,`last_year`,`name`);--> statement-breakpoint
 CREATE TABLE `staged_masters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -75,6 +76,7 @@ CREATE TABLE `staged_masters` (
 	`indices` blob NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `staged_masters_version` ON `staged_masters` (`version`);--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -118,4 +120,13 @@ CREATE INDEX `samples_updated_at` ON `samples` (`updated_at`);--> statement-brea
 CREATE INDEX `samples_status` ON `samples` (`status`);--> statement-breakpoint
 CREATE INDEX `samples_sample_id_key` ON `samples` (`sample_id_key`);--> statement-breakpoint
 CREATE INDEX `samples_species_key` ON `samples` (`species_key`);--> statement-breakpoint
-CREATE INDEX `samples_site_key` ON `samples` (`site_key`);
+CREATE INDEX `samples_site_key` ON `samples` (`site_key`);--> statement-breakpoint
+CREATE TABLE `site_datings` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`library_version` integer NOT NULL,
+	`master_versions` text NOT NULL,
+	`request` text NOT NULL,
+	`result` text NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);

@@ -1,1 +1,0 @@
-CREATE INDEX `masters_origin` ON `masters` (`origin`,`retired`,`version`,`first_year`,`last_year`,`name`);
