@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
-import { TEXT_VARIANTS, type TextVariant } from '@/core/theme/typography';
+import { MAXIMUM_FONT_SCALES, TEXT_VARIANTS, type TextVariant } from '@/core/theme/typography';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -21,6 +21,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant]}
       {...textProps}
       style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -22,3 +22,10 @@ export const TEXT_VARIANTS = {
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Text that is large already grows less with the system font, so that a span of years still fits. */
+export const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.75,
+};

@@ -46,7 +46,7 @@ export function AnalysisRow({ entry }: { entry: ArchiveEntry }): ReactElement {
       {lead && (
         <RecordLine
           trailing={
-            candidate && <AppText variant="label">t {formatStatistic(candidate.t)}</AppText>
+            candidate && <AppText variant="label">t&nbsp;{formatStatistic(candidate.t)}</AppText>
           }
         >
           <AppText variant="label">{lead.masterName}</AppText>
