@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '@/core/theme/dimensions';
 import { createThemedStyles } from '@/core/theme/theme';
@@ -13,26 +13,26 @@ type DialogProps = PropsWithChildren<{ visible: boolean; title: string; onDismis
 /** Android's back button and a press on the scrim dismiss it. */
 export function Dialog({ visible, title, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles();
-  const reducesMotion = useReducedMotion();
   return (
     <Modal
       visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={reducesMotion ? 'none' : 'fade'}
+      // iOS ignores a navigation or share sheet that starts while a modal is animating out.
+      animationType="none"
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <View testID="dialog" style={styles.dialog}>
+        <Animated.View testID="dialog" entering={FadeIn.duration(200)} style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText variant="title" role="heading">
               {title}
             </AppText>
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
