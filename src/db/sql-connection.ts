@@ -1,4 +1,4 @@
-export type SqlValue = string | number | Uint8Array | null;
+type SqlValue = string | number | Uint8Array | null;
 
 export type SqlConnection = {
   executeScript: (sql: string) => Promise<void>;

@@ -11,7 +11,7 @@ import type { SiteDatingRequest, SiteDatingResult } from '@/domain/site-dating/t
 import type { EngineResults, EngineTask } from './engine-tasks';
 
 /** The masters of one analysis. The runner loads only those that it does not hold already. */
-export type MasterSelection = {
+type MasterSelection = {
   masters: readonly Pick<ReferenceMaster, 'id' | 'version'>[];
   loadMasters: (ids: string[]) => Promise<ReferenceMaster[]>;
 };
