@@ -10,6 +10,7 @@ import { getGenusKey } from '@/domain/masters/species';
 import { readCases, writeJsonLines } from './evaluation/cases';
 import { runCommand, parseCount } from './evaluation/command';
 import { createSamplePredictor } from './evaluation/predict';
+import { createGroupPredictor } from './evaluation/predict-group';
 import { computeRates, formatRate } from './evaluation/scores';
 import { readLibrary } from './library/read-library';
 
@@ -35,23 +36,38 @@ function evaluateCases(): void {
     ({ species }) => !genusKey || getGenusKey(species) === genusKey,
   );
 
-  const predictSample = createSamplePredictor(readLibrary(), {
+  const library = readLibrary();
+  const predictionOptions = {
     usesLocation: !options['no-location'],
     masterCount,
     currentYear: new Date().getFullYear(),
+  };
+  const predictSample = createSamplePredictor(library, predictionOptions);
+  const predictGroup = createGroupPredictor(library, predictionOptions);
+  // The outer rings keep the end year.
+  const shortenSample = <T extends { widthsUm: number[] }>(sample: T): T => ({
+    ...sample,
+    widthsUm: sample.widthsUm.slice(ringCount ? -ringCount : 0),
   });
-  const predictions = cases.map((sampleCase) =>
-    // The outer rings keep the end year.
-    predictSample({
-      ...sampleCase,
-      widthsUm: sampleCase.widthsUm.slice(ringCount ? -ringCount : 0),
-    }),
-  );
+  const results = cases.map((entry) => {
+    if ('samples' in entry) {
+      const prediction = predictGroup({ ...entry, samples: entry.samples.map(shortenSample) });
+      const outcomes = entry.samples.map((sample, index) => ({
+        ...sample,
+        ...prediction.samples[index]!,
+      }));
+      return { prediction, outcomes };
+    }
+    const prediction = predictSample(shortenSample(entry));
+    return { prediction, outcomes: [{ ...entry, ...prediction }] };
+  });
 
-  if (options.predictions) writeJsonLines(options.predictions, predictions);
-  const rates = computeRates(
-    cases.map((sampleCase, index) => ({ ...sampleCase, ...predictions[index]! })),
-  );
+  if (options.predictions)
+    writeJsonLines(
+      options.predictions,
+      results.map(({ prediction }) => prediction),
+    );
+  const rates = computeRates(results.flatMap(({ outcomes }) => outcomes));
   console.log([`${cases.length} cases`, ...rates.map(formatRate)].join('\n'));
 }
 

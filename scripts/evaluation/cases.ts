@@ -30,19 +30,25 @@ const sampleCaseSchema = v.object({
   ),
 });
 
+/** The timbers of one site, to be dated together. */
+const groupCaseSchema = v.object({ ...siteFields, samples: v.array(v.object(sampleFields)) });
+
 export type SampleCase = v.InferOutput<typeof sampleCaseSchema>;
+export type GroupCase = v.InferOutput<typeof groupCaseSchema>;
 
 /** The fields that select the masters of a case. */
 export type CaseSite = Pick<SampleCase, keyof typeof siteFields>;
 
-function parseCase(line: string): SampleCase {
-  const result = v.safeParse(sampleCaseSchema, JSON.parse(line));
+function parseCase(line: string): SampleCase | GroupCase {
+  const input: unknown = JSON.parse(line);
+  const isGroup = typeof input === 'object' && input !== null && 'samples' in input;
+  const result = v.safeParse(isGroup ? groupCaseSchema : sampleCaseSchema, input);
   if (result.success) return result.output;
   throw new Error(`${v.getDotPath(result.issues[0]) ?? 'case'}: ${result.issues[0].message}`);
 }
 
 /** Reads one JSON object a line. An error names the file and the line. */
-export function readCases(filePath: string): SampleCase[] {
+export function readCases(filePath: string): (SampleCase | GroupCase)[] {
   return readFileSync(filePath, 'utf8')
     .split('\n')
     .flatMap((line, index) => {

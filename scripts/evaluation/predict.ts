@@ -39,7 +39,11 @@ export function createMasterSelector(library: Master[]): (site: CaseSite) => Pre
       });
 }
 
-function keepNearest(masters: PreparedMaster[], site: CaseSite, count: number): PreparedMaster[] {
+export function keepNearest(
+  masters: PreparedMaster[],
+  site: CaseSite,
+  count: number,
+): PreparedMaster[] {
   const location = getCoordinates(site);
   const getDistanceKm = (master: PreparedMaster): number => {
     const coordinates = getCoordinates(master);

@@ -51,7 +51,11 @@ export function computeRates(outcomes: Outcome[]): Rate[] {
     }),
     countRate('Low confidence, exact year', low, (outcome) => getErrorYears(outcome) === 0),
     countRate('Low confidence on a control', controls, (outcome) => outcome.confidence === 'low'),
-    countRate('Ring error on a real case', real, (outcome) => Boolean(outcome.ringError)),
+    countRate(
+      'Ring error on a real case',
+      real.filter((outcome) => 'ringError' in outcome),
+      (outcome) => Boolean(outcome.ringError),
+    ),
     countRate('Ring error located', faulty, isRingErrorLocated),
     countRate(
       'Ring error, high with a wrong year',

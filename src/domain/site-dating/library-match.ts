@@ -52,9 +52,33 @@ export function getMastersById(
   });
 }
 
+/**
+ * A ring error where one timber alone extends the chronology shifts its last year or raises a
+ * suspicion, but says nothing against the other timbers. The replicated years then decide, if they
+ * date reliably to within a year of the whole. Each member is tested for errors on its own.
+ */
+function estimateChronologyDate(
+  { indices, sampleDepth }: Chronology,
+  cluster: Cluster,
+  search: LibrarySearch,
+): ScoredEstimate {
+  const whole = search.estimateDate(indices, cluster);
+  const { reason, endYear } = whole.estimate;
+  if (endYear === null || (reason !== 'ringError' && reason !== 'competingYears')) return whole;
+
+  const innerCount = sampleDepth.findIndex((depth) => depth > 1);
+  const outerCount = [...sampleDepth].reverse().findIndex((depth) => depth > 1);
+  const core = search.estimateDate(indices.slice(innerCount, indices.length - outerCount), cluster);
+  if (core.estimate.confidence !== 'high') return whole;
+  const impliedEndYear = core.estimate.endYear! + outerCount;
+  return Math.abs(impliedEndYear - endYear) <= 1
+    ? { ...core, estimate: { ...core.estimate, endYear: impliedEndYear } }
+    : whole;
+}
+
 export function matchCluster(cluster: Cluster, search: LibrarySearch): LibraryMatch {
   const chronology = buildClusterChronology(cluster);
-  const { estimate, rankedMasterIds } = search.estimateDate(chronology.indices, cluster);
+  const { estimate, rankedMasterIds } = estimateChronologyDate(chronology, cluster, search);
   const rankedMasters = getMastersById(search.selectMasters(cluster), rankedMasterIds);
   return { chronology, estimate, rankedMasters };
 }

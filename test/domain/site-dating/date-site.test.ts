@@ -138,8 +138,21 @@ test('withholds high confidence from a member with a missing ring', () => {
 
   expect(members.find(({ sampleId }) => sampleId === 'd')).toMatchObject({
     isFitReliable: false,
-    estimate: { confidence: 'low', reason: 'ringError' },
+    estimate: { endYear: 1515, confidence: 'low', ringError: { kind: 'missingRing' } },
   });
+});
+
+test('dates a group whose outermost timber has a missing ring beyond the others', () => {
+  const widthsUm = buildMatchingWidths(master, 1440, 1570, 5).filter((_, index) => index !== 100);
+
+  const { groups } = dateGenus([...timbers, buildTimber('d', 1570, { widthsUm })]);
+
+  expect(listDates(groups[0]!)).toEqual([
+    ['a', 1500, 'high'],
+    ['b', 1510, 'high'],
+    ['c', 1525, 'high'],
+    ['d', 1570, 'low'],
+  ]);
 });
 
 test('keeps a group without a date as floating, with its relative positions', () => {
