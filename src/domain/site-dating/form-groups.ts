@@ -7,43 +7,10 @@ import {
   matchCluster,
   placeReferenceMasters,
 } from './library-match';
-import {
-  addFittingClusters,
-  MIN_RELIABLE_SCORE,
-  MULTI_SAMPLE_SCORE_MARGIN,
-  removeMisfits,
-} from './membership';
+import { addFittingClusters, removeMisfits } from './membership';
 import { mergeClusters } from './merge-clusters';
 
-/** The alignment score at which two samples are averaged on trial, to be confirmed by the library. */
-const MIN_TRIAL_SCORE = -3.5;
-
 export type MatchedCluster = { cluster: Cluster; match: LibraryMatch };
-
-/**
- * Firm clusters rest on alignments that need no confirmation. Trial clusters join them by weaker
- * ones. Both minimum scores rise with the count of partners, among which one may match by chance.
- */
-function findClusters(
-  singletons: readonly Cluster[],
-  onStep: (comparedCount: number) => void,
-): { firmClusters: Cluster[]; trialClusters: Cluster[] } {
-  const partnerPenalty = Math.log(singletons.length - 1);
-  const firmScore = MIN_RELIABLE_SCORE + partnerPenalty;
-  const firmClusters = mergeClusters(singletons, () => firmScore, onStep);
-  const mergedClusters = mergeClusters(
-    firmClusters,
-    (first, second) =>
-      first.length > 1 && second.length > 1
-        ? MIN_RELIABLE_SCORE + MULTI_SAMPLE_SCORE_MARGIN
-        : MIN_TRIAL_SCORE + partnerPenalty,
-    () => onStep(singletons.length),
-  );
-  return {
-    firmClusters,
-    trialClusters: mergedClusters.filter((cluster) => !firmClusters.includes(cluster)),
-  };
-}
 
 function hasSameMembers(first: Cluster, second: Cluster): boolean {
   return first.length === second.length && first.every((member) => second.includes(member));
@@ -76,7 +43,7 @@ export function formGroups(
   onStep: (comparedCount: number) => void,
 ): MatchedCluster[] {
   if (singletons.length < 2) return [];
-  const { firmClusters, trialClusters } = findClusters(singletons, onStep);
+  const { firmClusters, trialClusters } = mergeClusters(singletons, onStep);
   const candidates = [...trialClusters, ...firmClusters]
     .filter((cluster) => cluster.length > 1)
     .sort((first, second) => second.length - first.length);

@@ -9,6 +9,7 @@ import {
   type PlacedSample,
   type PlacedSignal,
   removeMember,
+  sharesSample,
   shiftCluster,
 } from './cluster';
 import { detectMemberRingError } from './member-ring-error';
@@ -18,8 +19,8 @@ import { averageSignals, type SignalMean } from './signal-mean';
 const MIN_MEMBER_SCORE = 0.5;
 export const MIN_RELIABLE_SCORE = 2;
 
-/** A chance match of several samples would misdate them all, so it must score this much more. */
-export const MULTI_SAMPLE_SCORE_MARGIN = 2;
+/** A chance match of several samples would misdate them all, so it must score more. */
+export const MIN_MULTI_SAMPLE_SCORE = 4;
 
 /** Shrinks the estimate of a site's correlation towards the typical one, counted in members. */
 const TYPICAL_SITE_WEIGHT = 1;
@@ -76,21 +77,35 @@ export function removeMisfits(cluster: Cluster, masters: readonly PlacedSignal[]
   return members;
 }
 
-/** Adds the candidates that fit the mean of the cluster and the masters. */
-export function addFittingClusters(
+/** The candidates that fit the mean of the cluster and the masters, at their positions. */
+function placeCandidates(
   cluster: Cluster,
   masters: readonly PlacedSignal[],
   candidates: readonly Cluster[],
 ): Cluster {
   const reference = averageSignals(cluster, masters);
   const zExcess = cluster.length > 1 ? estimateZExcess(leaveEachOut(cluster, masters)) : 0;
-  const additions = candidates.flatMap((candidate) => {
+  return candidates.flatMap((candidate) => {
     const { shiftYears, score } = findAlignment(averageSignals(candidate, []), reference, zExcess);
-    const minimumScore =
-      candidate.length === 1 ? MIN_MEMBER_SCORE : MIN_RELIABLE_SCORE + MULTI_SAMPLE_SCORE_MARGIN;
+    const minimumScore = candidate.length === 1 ? MIN_MEMBER_SCORE : MIN_MULTI_SAMPLE_SCORE;
     return score >= minimumScore ? shiftCluster(candidate, shiftYears) : [];
   });
-  return [...cluster, ...additions];
+}
+
+/** Adds the candidates that fit, in rounds: each addition extends and improves the mean. */
+export function addFittingClusters(
+  cluster: Cluster,
+  masters: readonly PlacedSignal[],
+  candidates: readonly Cluster[],
+): Cluster {
+  const members = [...cluster];
+  const isFree = (candidate: Cluster): boolean => !sharesSample(members, candidate);
+  let additions;
+  do {
+    additions = placeCandidates(members, masters, candidates.filter(isFree));
+    members.push(...additions);
+  } while (additions.length > 0);
+  return members;
 }
 
 /** The fit of each member, in order, to the mean of the other members and the masters. */
