@@ -2,10 +2,11 @@
 
 import { computeProductSum } from './correlation';
 
-const LAG_COUNT = 4;
+/** Long enough to span the cycles of defoliating insects, which make unrelated series agree. */
+export const NULL_VARIANCE_LAG_COUNT = 12;
 
-/** The autocorrelations of a centred series at lags 1 to 4; zeros for an all-zero series. */
-export function computeAutocorrelations(values: Float64Array): number[] {
+/** The autocorrelations of a centred series at lags 1 to lagCount; zeros for an all-zero series. */
+export function computeAutocorrelations(values: Float64Array, lagCount: number): number[] {
   const computeLagSum = (lag: number): number =>
     computeProductSum(values, values, {
       sampleStart: 0,
@@ -13,7 +14,7 @@ export function computeAutocorrelations(values: Float64Array): number[] {
       yearCount: values.length - lag,
     });
   const squares = computeLagSum(0) || 1;
-  return Array.from({ length: LAG_COUNT }, (_, index) => computeLagSum(index + 1) / squares);
+  return Array.from({ length: lagCount }, (_, index) => computeLagSum(index + 1) / squares);
 }
 
 /**

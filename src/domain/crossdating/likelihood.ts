@@ -6,7 +6,7 @@ import { MIN_OVERLAP_YEARS } from './overlap';
 import type { Reference } from './reference';
 
 /** Unrelated series correlate slightly more widely than their autocorrelation explains. */
-const NULL_VARIANCE_MARGIN = 1.05;
+const NULL_VARIANCE_MARGIN = 1.03;
 
 /** A stretch with less than this share of its expected variance, such as filler, is damped. */
 const MIN_VARIANCE_SHARE = 0.2;

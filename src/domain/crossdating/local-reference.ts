@@ -1,6 +1,6 @@
 'worklet';
 
-import { computeAutocorrelations } from './autocorrelation';
+import { computeAutocorrelations, NULL_VARIANCE_LAG_COUNT } from './autocorrelation';
 import { computePointDistanceKm, type Point } from './distance';
 import { solveSymmetricSystem } from './linear-system';
 import type { PreparedMaster } from './prepare-master';
@@ -20,7 +20,7 @@ const SITE_VARIANCE = 0.3;
 const BLOCK_YEARS = 10;
 const BLOCK_MASTER_COUNT = 16;
 
-const MATCH_PRIOR: MatchPrior = { mean: 0.62, standardDeviation: 0.2 };
+const MATCH_PRIOR: MatchPrior = { mean: 0.8, standardDeviation: 0.2 };
 
 export type GrowthSite = { point: Point; speciesKey: string | null };
 
@@ -121,7 +121,7 @@ export function buildLocalReference(
       }
     }
   }
-  const autocorrelations = computeAutocorrelations(signal);
+  const autocorrelations = computeAutocorrelations(signal, NULL_VARIANCE_LAG_COUNT);
   return createReference(
     { firstYear, signal, autocorrelations, matchPrior: MATCH_PRIOR },
     reliability,

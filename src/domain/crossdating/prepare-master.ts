@@ -1,6 +1,6 @@
 'worklet';
 
-import { computeAutocorrelations } from './autocorrelation';
+import { computeAutocorrelations, NULL_VARIANCE_LAG_COUNT } from './autocorrelation';
 import { getCoordinates, type Point, toPoint } from './distance';
 import type { ReferenceMaster } from './types';
 import { whitenSeries } from './whitening';
@@ -38,7 +38,7 @@ export function prepareMaster(master: ReferenceMaster): PreparedMaster {
     signal,
     reliability,
     weightedSignal: signal.map((value, index) => value * reliability[index]!),
-    autocorrelations: computeAutocorrelations(signal),
+    autocorrelations: computeAutocorrelations(signal, NULL_VARIANCE_LAG_COUNT),
     point: coordinates && toPoint(coordinates),
     speciesKey: master.scientificName === null ? null : getSpeciesKey(master.scientificName),
   };

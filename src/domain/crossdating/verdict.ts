@@ -9,7 +9,7 @@ import type { YearlyEvidence } from './yearly-evidence';
 const ABSENT_DATE_WEIGHT = 300;
 
 /** Thresholds on the log odds of the best hypothesis against all others. */
-const HIGH_CONFIDENCE_SCORE = 1.2;
+const HIGH_CONFIDENCE_SCORE = 1.7;
 const LOW_CONFIDENCE_SCORE = -0.5;
 const RING_ERROR_SCORE = 1;
 

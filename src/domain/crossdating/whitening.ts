@@ -69,7 +69,7 @@ function removePersistence(deviations: Float64Array): Float64Array {
   const values = deviations.map(
     (value, index) => value - PERSISTENCE * (deviations[index - 1] ?? 0),
   );
-  const [rho1 = 0, rho2 = 0] = computeAutocorrelations(values);
+  const [rho1 = 0, rho2 = 0] = computeAutocorrelations(values, 2);
   const phi2 = (rho2 - rho1 * rho1) / (1 - rho1 * rho1);
   const phi1 = rho1 * (1 - phi2);
   return values.map((value, index) => {

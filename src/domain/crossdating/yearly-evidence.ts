@@ -1,6 +1,6 @@
 'worklet';
 
-import { computeAutocorrelations } from './autocorrelation';
+import { computeAutocorrelations, NULL_VARIANCE_LAG_COUNT } from './autocorrelation';
 import { createCrossProducts } from './cross-products';
 import { computePointDistanceKm, type Point, toPoint } from './distance';
 import type { WhitenedSample } from './likelihood';
@@ -74,7 +74,7 @@ export function computeYearlyEvidence(
   const sample = {
     signal,
     prefixSquares: computePrefixSquares(signal),
-    autocorrelations: computeAutocorrelations(signal),
+    autocorrelations: computeAutocorrelations(signal, NULL_VARIANCE_LAG_COUNT),
     computeCrossProducts: createCrossProducts(signal),
   };
   const point = request.location && toPoint(request.location);
