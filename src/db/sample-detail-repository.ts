@@ -1,8 +1,9 @@
+import { getMasterStatus, type MasterStatus } from '@/domain/analyses/acceptance';
 import type { Acceptance, Analysis, AnalysisRun } from '@/domain/analyses/analysis';
 import type { Project } from '@/domain/projects/project';
 import type { Sample } from '@/domain/samples/sample';
 
-import { findAnalysis, findLatestRun, findRun } from './analysis-repository';
+import { findAnalysis, findLatestRun, findRun, listRunAnalyses } from './analysis-repository';
 import type { QueryContext } from './database';
 import { findMaster } from './master-repository';
 import { findProject } from './project-repository';
@@ -10,14 +11,29 @@ import { findSample } from './sample-rows';
 
 export type AcceptedMatch = Pick<Analysis, 'runId' | 'masterName'> &
   Pick<AnalysisRun, 'method'> &
-  Pick<Acceptance, 'candidate' | 'isUserJudgement'> & { isMasterRetired: boolean };
+  Pick<Acceptance, 'candidate' | 'isUserJudgement'> & { masterStatus: MasterStatus };
+
+/** `isMasterChanged` refers to the leading master, whose years may since have been corrected. */
+export type LatestRun = AnalysisRun & { isMasterChanged: boolean };
 
 export type SampleDetail = {
   sample: Sample;
   project: Project;
-  latestRun: AnalysisRun | null;
+  latestRun: LatestRun | null;
   acceptedMatch: AcceptedMatch | null;
 };
+
+async function loadMasterStatus(context: QueryContext, analysis: Analysis): Promise<MasterStatus> {
+  return getMasterStatus(analysis, await findMaster(context, analysis.masterId));
+}
+
+async function loadLatestRun(context: QueryContext, sampleId: string): Promise<LatestRun | null> {
+  const run = await findLatestRun(context, sampleId);
+  if (!run) return null;
+  const [leadingAnalysis] = await listRunAnalyses(context, run.id);
+  const masterStatus = leadingAnalysis && (await loadMasterStatus(context, leadingAnalysis));
+  return { ...run, isMasterChanged: masterStatus === 'changed' };
+}
 
 async function findAcceptedMatch(
   context: QueryContext,
@@ -26,14 +42,13 @@ async function findAcceptedMatch(
   const analysis = acceptedAnalysisId ? await findAnalysis(context, acceptedAnalysisId) : null;
   const run = analysis && (await findRun(context, analysis.runId));
   if (!run || !analysis.acceptance) return null;
-  const master = await findMaster(context, analysis.masterId);
   return {
     runId: run.id,
     method: run.method,
     masterName: analysis.masterName,
     candidate: analysis.acceptance.candidate,
     isUserJudgement: analysis.acceptance.isUserJudgement,
-    isMasterRetired: master?.retired ?? true,
+    masterStatus: await loadMasterStatus(context, analysis),
   };
 }
 
@@ -47,7 +62,7 @@ export async function findSampleDetail(
   return {
     sample,
     project,
-    latestRun: await findLatestRun(context, id),
+    latestRun: await loadLatestRun(context, id),
     acceptedMatch: await findAcceptedMatch(context, sample),
   };
 }

@@ -33,11 +33,12 @@ export const sampleStrings = {
     title: 'Latest analysis',
     endYear: (year: string): string => `Last ring ${year}`,
     outdated: 'The rings were edited after this analysis, so its result no longer applies.',
+    masterChanged: 'The best master has changed since this analysis. Cross-date the sample again.',
     reasons: {
       clearMatch: 'Review the results to accept this date.',
       ringError: 'The ring count may be off by one, and the year with it. Review the results.',
       competingYears: 'Several years fit about equally well. Review the results.',
-      weakEvidence: 'The match is too weak to date this sample. The results say what to try next.',
+      weakEvidence: 'The match is too weak for a reliable date. The results say what to try next.',
       noOverlap: 'The sample does not overlap the chosen masters by 30 years.',
     } satisfies Record<EstimateReason, string>,
     confirmsDate: 'This agrees with the accepted date.',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { MatchBadge } from '@/components/feedback/Badges';
 import { StatisticRow } from '@/components/records/StatisticRow';
-import { commonStrings } from '@/core/i18n/common';
+import { crossDateStrings } from '@/core/i18n/cross-date';
 import { formatPercentage, formatStatistic } from '@/core/i18n/format';
 import { sampleStrings } from '@/core/i18n/samples';
 import type { AcceptedMatch } from '@/db/sample-detail-repository';
@@ -16,12 +16,13 @@ const strings = sampleStrings.match;
 export function AcceptedMatchCard({ match }: { match: AcceptedMatch }): ReactElement {
   const { candidate } = match;
   const flag = getMatchFlag(candidate);
+  const statusLabel = crossDateStrings.masters.statuses[match.masterStatus];
   const title = (
     <AppText variant="heading">
       {match.masterName}
-      {match.isMasterRetired && (
+      {statusLabel && (
         <AppText variant="detail" color="foregroundMuted">
-          {` · ${commonStrings.masterRetired}`}
+          {` · ${statusLabel}`}
         </AppText>
       )}
     </AppText>

@@ -5,22 +5,24 @@ import { ConfidenceBadge } from '@/components/feedback/Badges';
 import { Banner } from '@/components/feedback/Banner';
 import { dateEstimateStrings } from '@/core/i18n/date-estimate';
 import { sampleStrings } from '@/core/i18n/samples';
-import type { AnalysisRun } from '@/domain/analyses/analysis';
+import type { LatestRun } from '@/db/sample-detail-repository';
 import { formatYear } from '@/domain/years';
 
 import { RunLinkCard } from './RunLinkCard';
 
 const strings = sampleStrings.estimate;
 
-type LatestRunCardProps = { run: AnalysisRun; datedEndYear: number | null };
+type LatestRunCardProps = { run: LatestRun; datedEndYear: number | null };
 
 /** Only a reliable year is shown here; any other needs the evidence of the results screen. */
 export function LatestRunCard({ run, datedEndYear }: LatestRunCardProps): ReactElement {
   const { confidence, endYear, reason, ringError } = run.estimate;
-  const reliableEndYear = confidence === 'high' && !run.outdated ? endYear : null;
+  const isCurrent = !run.outdated && !run.isMasterChanged;
+  const reliableEndYear = confidence === 'high' && isCurrent ? endYear : null;
 
   function describeRun(): string {
     if (run.outdated) return strings.outdated;
+    if (run.isMasterChanged) return strings.masterChanged;
     if (reliableEndYear === null || datedEndYear === null) return strings.reasons[reason];
     return reliableEndYear === datedEndYear ? strings.confirmsDate : strings.contradictsDate;
   }
@@ -29,7 +31,7 @@ export function LatestRunCard({ run, datedEndYear }: LatestRunCardProps): ReactE
     <RunLinkCard
       runId={run.id}
       caption={strings.title}
-      badge={!run.outdated && <ConfidenceBadge confidence={confidence} />}
+      badge={isCurrent && <ConfidenceBadge confidence={confidence} />}
       title={
         reliableEndYear !== null && (
           <AppText variant="title">{strings.endYear(formatYear(reliableEndYear))}</AppText>
@@ -37,7 +39,7 @@ export function LatestRunCard({ run, datedEndYear }: LatestRunCardProps): ReactE
       }
     >
       <AppText variant="detail">{describeRun()}</AppText>
-      {ringError && !run.outdated && (
+      {ringError && isCurrent && (
         <Banner tone="warning" title={dateEstimateStrings.ringErrorTitle(ringError)} />
       )}
     </RunLinkCard>

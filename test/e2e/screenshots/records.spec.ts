@@ -11,7 +11,7 @@ import {
   test,
 } from '../support/fixtures';
 import { importSeries } from '../support/import-steps';
-import { buildTimberWidths } from '../support/library';
+import { buildTimberWidths, serveLibrary, SMALL_LIBRARY } from '../support/library';
 import { createProject, getField } from '../support/records-steps';
 
 const GRANARY = {
@@ -138,6 +138,55 @@ test('sample detail and editor', async ({ page, capture }) => {
   await getButton(page, 'Save sample').click();
   await getText(page, 'Dated').scrollIntoViewIfNeeded();
   await capture('sample-long-text');
+});
+
+test('sample with a possible date', async ({ page, capture }) => {
+  // A shifted copy of the master makes two years fit equally well.
+  const master = SMALL_LIBRARY.find(({ id }) => id === 'eu-oak-baltic-maritime')!;
+  const shiftedSpan = { firstYear: master.firstYear - 100, lastYear: master.lastYear - 100 };
+  await serveLibrary(page, [
+    master,
+    { ...master, ...shiftedSpan, id: 'shifted', version: master.version + 1 },
+  ]);
+  await openAppWithLibrary(page);
+  await createProject(page, GRANARY);
+  await importSeries(page, TIMBERS[1]!);
+  await crossDate(page);
+  await getButton(page, 'Back').click();
+  await expect(getText(page, 'Possible date')).toBeVisible();
+  await capture('sample-possible-date');
+
+  await getButton(page, 'Review results').click();
+  await page
+    .getByRole('radio', { name: /^End year/ })
+    .first()
+    .click();
+  await getButton(page, 'Accept date').click();
+  await page
+    .getByTestId('dialog')
+    .getByRole('button', { name: /^Accept/ })
+    .click();
+  await expect(getText(page, /^Accepted on your own judgement/)).toBeVisible();
+  await capture('sample-user-judgement');
+});
+
+test('sample with a ring error', async ({ page, capture }) => {
+  await openAppWithLibrary(page);
+  await createProject(page, GRANARY);
+  const widthsUm = buildTimberWidths(1451, 1630, { noiseLevel: 0.25 }).toSpliced(60, 1);
+  await importSeries(page, { sampleId: 'GD-15', widthsUm });
+  await crossDate(page);
+  await getButton(page, 'Back').click();
+  await expect(getText(page, /^A ring may be missing/)).toBeVisible();
+  await capture('sample-ring-error');
+
+  await getButton(page, 'Edit rings').click();
+  await getButton(page, 'Insert').click();
+  await getButton(page, 'Insert ring').click();
+  await getButton(page, 'Save rings').click();
+  await page.getByTestId('dialog').getByRole('button', { name: 'Save rings' }).click();
+  await getText(page, /^The rings were edited/).evaluate((text) => text.scrollIntoView());
+  await capture('sample-outdated');
 });
 
 test('ring editor', async ({ page, capture }) => {

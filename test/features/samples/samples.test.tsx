@@ -6,6 +6,7 @@ import { findSample, requireSample } from '@/db/sample-rows';
 import { analysisRuns } from '@/db/schema/analyses';
 import { masters } from '@/db/schema/masters';
 import type { DateEstimate } from '@/domain/crossdating/types';
+import { publishMasterChange } from '@test/support/estimates';
 import { buildWidths } from '@test/support/records';
 import {
   createTestApp,
@@ -84,6 +85,17 @@ describe('an undated sample', () => {
     expect(screen.queryByText(/1589|Reliable date/)).toBeNull();
   });
 
+  test('does not show the estimate once the years of its master have changed', async () => {
+    const sample = await seedSample(app.database);
+    await seedRun(app.database, sample);
+    await publishMasterChange(app.database, { firstYear: 1000, lastYear: 1885 });
+
+    await app.open(`/sample/${sample.id}`);
+
+    expectTexts(/^The best master has changed/);
+    expect(screen.queryByText(/Reliable date|1589/)).toBeNull();
+  });
+
   test('Review results opens the latest run', async () => {
     const sample = await seedSample(app.database);
     await seedRun(app.database, sample);
@@ -155,6 +167,15 @@ describe('a dated sample', () => {
     await app.open(`/sample/${id}`);
 
     expectTexts('1461–1600', 'Last ring 1589', /This differs from the accepted date/);
+  });
+
+  test('keeps its span and shows "master changed" after a change of the master', async () => {
+    const { id } = await seedDatedSample(app.database);
+    await publishMasterChange(app.database, { firstYear: 1000, lastYear: 1885 });
+
+    await app.open(`/sample/${id}`);
+
+    expectTexts('1450–1589', 'Upper Danube oak · master changed');
   });
 
   test('shows "master retired"', async () => {
