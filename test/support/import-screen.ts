@@ -7,7 +7,7 @@ import { seedProject, seedSample } from './seed';
 
 export const SHORT_MESSAGE = 'At least 30 rings are needed.';
 
-export function countUp(count: number, first: number, step = 1) {
+export function buildSequence(count: number, first: number, step = 1) {
   return Array.from({ length: count }, (_, index) => first + index * step);
 }
 

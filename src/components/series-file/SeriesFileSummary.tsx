@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { fileFormatNames } from '@/core/i18n/formats';
 import { seriesFileStrings as strings } from '@/core/i18n/series-file';
+import { useLargeText } from '@/core/theme/useLargeText';
 import type { SeriesFile } from '@/domain/import/series-file';
 
 import { AppText } from '../AppText';
@@ -16,6 +17,14 @@ type SeriesFileSummaryProps = { file: SeriesFile; onReplace: () => void };
 /** The name and format of a file that was read, and everything that its reader reported. */
 export function SeriesFileSummary({ file, onReplace }: SeriesFileSummaryProps): ReactElement {
   const { format, series, errors } = file.result;
+  const isStacked = useLargeText();
+  const replaceButton = (
+    <Button
+      variant={isStacked ? 'secondary' : 'text'}
+      label={strings.replace}
+      onPress={onReplace}
+    />
+  );
   return (
     <Column gap="md">
       <Row gap="md">
@@ -29,8 +38,9 @@ export function SeriesFileSummary({ file, onReplace }: SeriesFileSummaryProps): 
             {strings.seriesCount(series.length, errors.length)}
           </AppText>
         </Column>
-        <Button variant="text" label={strings.replace} onPress={onReplace} />
+        {!isStacked && replaceButton}
       </Row>
+      {isStacked && replaceButton}
       <ParseProblems result={file.result} errorsTitle={strings.errorsTitle(errors.length)} />
     </Column>
   );

@@ -82,7 +82,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
     leaveScreen(() => router.dismissTo(`/project/${id}`));
   });
 
-  async function submit(): Promise<void> {
+  async function submitEntries(): Promise<void> {
     Keyboard.dismiss();
     setHasTriedSaving(true);
     if (target.project && !errors.some(Boolean)) return save.run(target.project);
@@ -114,7 +114,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
         label={strings.save(selectedCount)}
         disabled={selectedCount === 0 || !target.project}
         isPending={save.isPending}
-        onPress={submit}
+        onPress={submitEntries}
       />
     </ActionBar>
   );

@@ -42,51 +42,90 @@ type SeriesPreviewCardProps = {
 
 const CHART_HEIGHT = 128;
 
-function TitleRow(props: SeriesPreviewCardProps): ReactElement {
-  const { entry, index, isExpanded, onChange, onExpand } = props;
-  const isLargeText = useLargeText();
+function DetailsToggle({
+  entry,
+  index,
+  isExpanded,
+  onExpand,
+}: SeriesPreviewCardProps): ReactElement {
   return (
-    <Row gap="xs" wrap={isLargeText} style={styles.titleRow}>
-      <Checkbox
-        label={strings.selectSeries(entry.sampleId)}
-        checked={entry.isSelected}
-        onChange={(isSelected) => onChange(index, { isSelected })}
-      />
-      <Column grow style={isLargeText && styles.fullLine}>
-        <TextField
-          label={strings.sampleId}
-          hidesLabel
-          leading={
-            <AppText aria-hidden variant="detail" color="foregroundMuted">
-              {strings.sampleIdPrefix}
-            </AppText>
-          }
-          value={entry.sampleId}
-          onChangeText={(sampleId) => onChange(index, { sampleId })}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          style={styles.sampleId}
+    <Touchable
+      aria-label={strings.showDetails(entry.sampleId, entry.values.length)}
+      aria-expanded={isExpanded}
+      onPress={() => onExpand(isExpanded ? null : index)}
+      style={styles.toggle}
+    >
+      <AppText variant="detail" color="foregroundMuted">
+        {commonStrings.ringCount(entry.values.length)}
+      </AppText>
+      <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="foregroundMuted" />
+    </Touchable>
+  );
+}
+
+function TitleRow(props: SeriesPreviewCardProps): ReactElement {
+  const { entry, index, onChange } = props;
+  const isStacked = useLargeText();
+  return (
+    <Column style={styles.titleRow}>
+      <Row gap="xs">
+        <Checkbox
+          label={strings.selectSeries(entry.sampleId)}
+          checked={entry.isSelected}
+          onChange={(isSelected) => onChange(index, { isSelected })}
         />
-      </Column>
-      <Touchable
-        aria-label={strings.showDetails(entry.sampleId, entry.values.length)}
-        aria-expanded={isExpanded}
-        onPress={() => onExpand(isExpanded ? null : index)}
-        style={styles.toggle}
-      >
-        <AppText variant="detail" color="foregroundMuted">
-          {commonStrings.ringCount(entry.values.length)}
-        </AppText>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="foregroundMuted" />
-      </Touchable>
-    </Row>
+        <Column grow>
+          <TextField
+            label={strings.sampleId}
+            hidesLabel
+            leading={
+              <AppText aria-hidden variant="detail" color="foregroundMuted">
+                {strings.sampleIdPrefix}
+              </AppText>
+            }
+            value={entry.sampleId}
+            onChangeText={(sampleId) => onChange(index, { sampleId })}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            style={styles.sampleId}
+          />
+        </Column>
+        {!isStacked && <DetailsToggle {...props} />}
+      </Row>
+      {isStacked && <DetailsToggle {...props} />}
+    </Column>
+  );
+}
+
+function EntryFields({ entry, index, onChange, onExpand }: SeriesPreviewCardProps): ReactElement {
+  // A collapsed card shows these fields only while one is empty, so the first letter would hide it.
+  function changeEntry(changes: EntryChanges): void {
+    onExpand(index);
+    onChange(index, changes);
+  }
+
+  return (
+    <CardSection>
+      <ControlRow>
+        <SpeciesField
+          label={strings.ownSpecies}
+          value={entry.species}
+          onChange={(species) => changeEntry({ species })}
+        />
+        <UnitField
+          label={strings.ownUnit}
+          value={entry.unit}
+          onChange={(unit) => changeEntry({ unit })}
+        />
+      </ControlRow>
+    </CardSection>
   );
 }
 
 export const SeriesPreviewCard = memo(function SeriesPreviewCard(
   props: SeriesPreviewCardProps,
 ): ReactElement {
-  const { entry, index, error, isReversed, isExpanded, hasOwnFields, onChange } = props;
+  const { entry, index, error, isReversed, isExpanded, hasOwnFields } = props;
   const { values, unit } = entry;
   const shownValues = useMemo(() => {
     const orderedValues = orderOldestFirst(values, isReversed);
@@ -130,20 +169,8 @@ export const SeriesPreviewCard = memo(function SeriesPreviewCard(
       {hasOwnFields && (isExpanded || lacksField) && (
         <>
           <Divider />
-          <CardSection>
-            <ControlRow>
-              <SpeciesField
-                label={strings.ownSpecies}
-                value={entry.species}
-                onChange={(species) => onChange(index, { species })}
-              />
-              <UnitField
-                label={strings.ownUnit}
-                value={unit}
-                onChange={(newUnit) => onChange(index, { unit: newUnit })}
-              />
-            </ControlRow>
-          </CardSection>
+          {/* The key drops the state of a typed species when the list recycles this card. */}
+          <EntryFields key={index} {...props} />
         </>
       )}
     </Card>
@@ -153,11 +180,11 @@ export const SeriesPreviewCard = memo(function SeriesPreviewCard(
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
   titleRow: { paddingTop: SPACING.md, paddingLeft: SPACING.xs, paddingRight: SPACING.md },
-  fullLine: { flexBasis: '75%' },
   sampleId: { fontFamily: FONT_FAMILIES.sansSemiBold },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     minHeight: TOUCH_TARGET,
     paddingLeft: SPACING.sm,

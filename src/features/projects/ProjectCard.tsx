@@ -11,6 +11,7 @@ import { Card, CardSection } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
 import { projectStrings as strings } from '@/core/i18n/projects';
 import { SPACING } from '@/core/theme/dimensions';
+import { useLargeText } from '@/core/theme/useLargeText';
 import type { ProjectSummary } from '@/db/project-repository';
 import { listRecentProjectSamples } from '@/db/sample-repository';
 import { useQuery } from '@/stores/useQuery';
@@ -24,6 +25,7 @@ function SampleStrips({ project: { id, sampleCount } }: { project: ProjectSummar
     useCallback((database) => listRecentProjectSamples(database, id, MAXIMUM_STRIP_COUNT), [id]),
   );
   const samples = query.status === 'loaded' ? query.data : [];
+  const sampleIdWidth = useLargeText() ? '45%' : '20%';
   const minHeight = Math.min(sampleCount, MAXIMUM_STRIP_COUNT) * STRIP_ROW_HEIGHT;
   return (
     <Column aria-hidden style={{ minHeight }}>
@@ -34,7 +36,7 @@ function SampleStrips({ project: { id, sampleCount } }: { project: ProjectSummar
             color="foregroundMuted"
             numberOfLines={1}
             ellipsizeMode="middle"
-            style={styles.sampleId}
+            style={{ width: sampleIdWidth }}
           >
             {sample.sampleId}
           </AppText>
@@ -78,5 +80,4 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactElem
 const styles = StyleSheet.create({
   item: { marginBottom: SPACING.md },
   stripRow: { minHeight: STRIP_ROW_HEIGHT },
-  sampleId: { width: '20%' },
 });

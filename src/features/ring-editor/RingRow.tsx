@@ -9,6 +9,8 @@ import { createThemedStyles } from '@/core/theme/theme';
 
 /** Five digits at the default font size. */
 const NUMBER_COLUMN_WIDTH = 50;
+/** Wider columns would leave no room for the notes between them. */
+const MAXIMUM_COLUMN_SCALE = 1.5;
 const SELECTION_BAR_WIDTH = 4;
 
 type RingRowProps = {
@@ -23,7 +25,8 @@ type RingRowProps = {
 export function RingRow(props: RingRowProps): ReactElement {
   const { ringNumber, widthUm, maximumWidthUm, isSapwood, isSelected, onSelect } = props;
   const styles = useStyles();
-  const columnStyle = { minWidth: NUMBER_COLUMN_WIDTH * useWindowDimensions().fontScale };
+  const columnScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_COLUMN_SCALE);
+  const columnStyle = { minWidth: NUMBER_COLUMN_WIDTH * columnScale };
   const notes = [
     ...(widthUm === 0 ? [strings.missing] : []),
     ...(isSapwood ? [strings.sapwood] : []),

@@ -3,10 +3,10 @@ import { screen } from 'expo-router/testing-library';
 import { listProjects, updateProject } from '@/db/project-repository';
 import { listProjectSamples } from '@/db/sample-repository';
 import { createPickedFile } from '@test/support/fake-services';
-import { buildTucsonText } from '@test/support/import-files';
+import { buildHeidelbergText, buildTucsonText } from '@test/support/import-files';
 import {
   buildSeries,
-  countUp,
+  buildSequence,
   openImport,
   saveAsOak,
   SHORT_MESSAGE,
@@ -30,7 +30,7 @@ describe('several series', () => {
 
   test('collapses a long list of errors', async () => {
     const { chooseFile } = await openImport();
-    const brokenSeries = countUp(8, 1).map((number) => ({
+    const brokenSeries = buildSequence(8, 1).map((number) => ({
       sampleId: `B${number}`,
       widthsUm: [1200, 'x', ...buildWidths(38)],
     }));
@@ -104,6 +104,22 @@ describe('several series', () => {
     expect((await listSamples()).map(({ unitSource }) => unitSource)).toEqual(['µm', '0.01mm']);
   });
 
+  test('keeps the species field of a series open while its name is typed', async () => {
+    const { chooseFile } = await openImport();
+    const header = { Length: 40, Unit: '1/1000 mm' };
+    await chooseFile(
+      buildHeidelbergText({ ...header, KeyCode: 'A', Species: 'QUSP' }, buildWidths(40)) +
+        buildHeidelbergText({ ...header, KeyCode: 'B' }, buildWidths(40)),
+      'beams.fh',
+    );
+    await press(/^Details of A/);
+    await selectOption('Species of this series', '\nother');
+
+    await enterText('Species name', 'S');
+
+    expect(screen.getByLabelText('Species name')).toHaveDisplayValue('S');
+  });
+
   test('offers the parts of a series with a gap, and says why', async () => {
     const { chooseFile, listSamples } = await openImport();
     const widthsUm = [...buildWidths(35), -999, ...buildWidths(45)];
@@ -121,7 +137,9 @@ describe('several series', () => {
   test('renders a few of 1,200 series and saves them all', async () => {
     const { chooseFile, listSamples } = await openImport();
 
-    await chooseFile(buildTucsonText(countUp(1200, 1).map((number) => buildSeries(`S${number}`))));
+    await chooseFile(
+      buildTucsonText(buildSequence(1200, 1).map((number) => buildSeries(`S${number}`))),
+    );
     await screen.findByText('1,200 of 1,200 selected');
     expect(screen.getAllByLabelText('Sample ID').length).toBeLessThan(50);
     await saveAsOak();
@@ -132,7 +150,9 @@ describe('several series', () => {
 
   test('a write that fails midway saves nothing, says so and keeps the preview', async () => {
     const { chooseFile, listSamples, database } = await openImport();
-    await chooseFile(buildTucsonText(countUp(150, 1).map((number) => buildSeries(`S${number}`))));
+    await chooseFile(
+      buildTucsonText(buildSequence(150, 1).map((number) => buildSeries(`S${number}`))),
+    );
     database.connection.failQueries(/^insert into "samples"/, 1);
 
     await saveAsOak();

@@ -3,7 +3,7 @@ import { act, screen, within } from 'expo-router/testing-library';
 import { buildCrnText, buildHeidelbergText, buildTucsonText } from '@test/support/import-files';
 import {
   buildSeries,
-  countUp,
+  buildSequence,
   openImport,
   saveAsOak,
   SHORT_MESSAGE,
@@ -20,7 +20,10 @@ import {
 const DUPLICATE_MESSAGE = 'Sample ID already exists in this project.';
 
 describe('one series', () => {
-  const RINGS_120 = buildTucsonText([{ sampleId: 'GD-15', widthsUm: countUp(120, 1010, 10) }], 999);
+  const RINGS_120 = buildTucsonText(
+    [{ sampleId: 'GD-15', widthsUm: buildSequence(120, 1010, 10) }],
+    999,
+  );
 
   test('acceptance 2: the preview shows the 120 values of a Tucson file in µm', async () => {
     const { chooseFile } = await openImport();
@@ -29,7 +32,7 @@ describe('one series', () => {
     await press('All 120');
 
     const cells = within(screen.getByTestId('dialog')).getAllByText(/^\d{4}$/);
-    expect(cells.map((cell) => cell.props.children)).toEqual(countUp(120, 1010, 10));
+    expect(cells.map((cell) => cell.props.children)).toEqual(buildSequence(120, 1010, 10));
   });
 
   test('acceptance 2: saving creates a draft sample and opens it', async () => {
@@ -46,7 +49,7 @@ describe('one series', () => {
         species: 'Quercus',
         siteName: 'Gdańsk granary',
         unitSource: '0.01mm',
-        widthsUm: countUp(120, 1010, 10),
+        widthsUm: buildSequence(120, 1010, 10),
         datedEndYear: null,
       },
     ]);
@@ -116,7 +119,7 @@ describe('one series', () => {
 
   test('reverses a pasted single column on request', async () => {
     const { listSamples } = await openImport();
-    await enterText('Series text', countUp(30, 101).join('\n'));
+    await enterText('Series text', buildSequence(30, 101).join('\n'));
     await press('Preview text');
 
     await enterText('Sample ID', 'P-1');
@@ -124,7 +127,7 @@ describe('one series', () => {
     await press('Youngest ring first', 'switch');
     await saveAsOak();
 
-    expect((await listSamples())[0]?.widthsUm).toEqual(countUp(30, 1300, -10));
+    expect((await listSamples())[0]?.widthsUm).toEqual(buildSequence(30, 1300, -10));
   });
 
   test('previews the clipboard', async () => {
@@ -147,7 +150,7 @@ describe('one series', () => {
       SapWoodRings: 14,
     };
 
-    await chooseFile(buildHeidelbergText(header, countUp(40, 100)), 'h1.fh');
+    await chooseFile(buildHeidelbergText(header, buildSequence(40, 100)), 'h1.fh');
     await press('Save sample');
 
     expect(await listSamples()).toMatchObject([
