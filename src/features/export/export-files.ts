@@ -1,4 +1,5 @@
 import { exportStrings } from '@/core/i18n/export';
+import { encodeUtf8 } from '@/domain/bytes';
 import { type ExportContent, toExportSeries } from '@/domain/export/export-record';
 import { toSafeFileName } from '@/domain/export/file-name';
 import { createZipArchive } from '@/domain/export/zip-archive';
@@ -44,8 +45,8 @@ function getSeriesFileName(
 /** With "text/plain", some receiving apps append ".txt" to the name. */
 const SERIES_MIME_TYPE = 'application/octet-stream';
 
-function encodeFile(name: string, mimeType: string, text: string): SharedFile {
-  return { name, mimeType, bytes: new TextEncoder().encode(text) };
+function* encodeFile(name: string, mimeType: string, text: string): Incremental<SharedFile> {
+  return { name, mimeType, bytes: yield* encodeUtf8(text) };
 }
 
 /** The formats "archive" and "tucson" require `prepared.tucson.ok`. */
@@ -64,18 +65,18 @@ export function* createExportFile(
     }
     case 'statistics': {
       const text = yield* writeStatisticsCsv(prepared, tucson.ok ? tucson.writtenIds : []);
-      return encodeFile(toSafeFileName(name, `${tags.statistics}.csv`), 'text/csv', text);
+      return yield* encodeFile(toSafeFileName(name, `${tags.statistics}.csv`), 'text/csv', text);
     }
     case 'tucson':
       if (!tucson.ok) throw new RangeError(`writeTucson refused ${tucson.errors.length} series`);
-      return encodeFile(getSeriesFileName(prepared, 'rwl'), SERIES_MIME_TYPE, tucson.text);
+      return yield* encodeFile(getSeriesFileName(prepared, 'rwl'), SERIES_MIME_TYPE, tucson.text);
     case 'heidelberg': {
       const text = yield* writeHeidelberg(records.map(toExportSeries));
-      return encodeFile(getSeriesFileName(prepared, 'fh'), SERIES_MIME_TYPE, text);
+      return yield* encodeFile(getSeriesFileName(prepared, 'fh'), SERIES_MIME_TYPE, text);
     }
     case 'wideCsv': {
       const text = yield* writeWideCsv(records.map(toExportSeries));
-      return encodeFile(getSeriesFileName(prepared, 'csv'), 'text/csv', text);
+      return yield* encodeFile(getSeriesFileName(prepared, 'csv'), 'text/csv', text);
     }
   }
 }
