@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { fitSpanScale, type SpanScale, YearAxis } from '@/components/graphics/SpanBar';
+import { fitListScale, type SpanScale, YearAxis } from '@/components/graphics/SpanBar';
 import { RADII, SPACING } from '@/core/theme/dimensions';
 import { createThemedStyles } from '@/core/theme/theme';
 import type { MasterSummary } from '@/domain/masters/master';
@@ -12,7 +12,6 @@ import { MasterRow } from './MasterRow';
 const AXIS_ITEM = 'axis';
 const STICKY_INDICES = [0];
 const POSITION_MAINTENANCE = { disabled: true };
-const MINIMUM_AD_SHARE = 0.9;
 
 type ListItem = MasterSummary | typeof AXIS_ITEM;
 export type MasterListRef = FlashListRef<ListItem>;
@@ -23,12 +22,6 @@ type MasterListProps = {
   header: ReactElement;
   emptyState: ReactElement;
 };
-
-/** A few masters reach back 8,000 years. While they are rare, they do not shrink all other bars. */
-function fitListScale(masters: readonly MasterSummary[]): SpanScale {
-  const adMasters = masters.filter((master) => master.firstYear > 0);
-  return fitSpanScale(adMasters.length >= MINIMUM_AD_SHARE * masters.length ? adMasters : masters);
-}
 
 function AxisHeader({ scale }: { scale: SpanScale }): ReactElement {
   const styles = useStyles();

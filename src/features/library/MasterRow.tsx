@@ -20,14 +20,12 @@ import { OwnMasterBadge } from './OwnMasterBadge';
 
 type MasterRowProps = { master: MasterSummary; scale: SpanScale; isLast: boolean };
 
-/** A master that begins before the scale is cut at its left edge and marked with an arrow. */
+/** An arrow marks a master that begins before the scale. */
 function ClippedSpanBar({ master, scale }: Omit<MasterRowProps, 'isLast'>): ReactElement {
-  const firstYear = Math.max(master.firstYear, scale.startYear);
-  const lastYear = Math.max(master.lastYear, scale.startYear);
   return (
     <View>
-      <SpanBar master={{ firstYear, lastYear }} scale={scale} />
-      {firstYear > master.firstYear && (
+      <SpanBar master={master} scale={scale} />
+      {master.firstYear < scale.startYear && (
         <View style={styles.clipMark}>
           <Icon icon={ChevronsLeft} size="badge" color="chartMaster" />
         </View>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
 import { ActionTile } from '@/components/controls/ActionTile';
@@ -37,7 +37,7 @@ export function OwnMasterActions({ master }: { master: MasterSummary }): ReactEl
           onPress={() => router.push({ pathname: '/master-editor', params: { id: master.id } })}
         />
         <ActionTile
-          icon={Trash2}
+          icon={Trash}
           label={commonStrings.delete}
           variant="destructive"
           onPress={() => setIsConfirming(true)}
@@ -48,7 +48,7 @@ export function OwnMasterActions({ master }: { master: MasterSummary }): ReactEl
         title={strings.deletion.title(master.name)}
         message={strings.deletion.message}
         confirmLabel={commonStrings.delete}
-        confirmIcon={Trash2}
+        confirmIcon={Trash}
         isDestructive
         onClose={() => setIsConfirming(false)}
         onConfirm={deletion.run}

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { Database } from '@/db/database';
 import { listRetiredMasterSummaries } from '@/db/master-repository';
@@ -19,9 +19,8 @@ type ListedMasters = {
 /** The favorites include retired masters, so that their stars can be removed. */
 export function useListedMasters(
   masters: readonly SearchableMaster[],
-  currentFilter: LibraryFilter,
+  filter: LibraryFilter,
 ): ListedMasters {
-  const filter = useDeferredValue(currentFilter);
   const { favoriteIds } = useFavorites();
   const { favoritesFirst } = useSettings();
   const retiredQuery = useQuery(
