@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { commonStrings } from '@/core/i18n/common';
 import { projectStrings } from '@/core/i18n/projects';
 import type { ProjectDraft, ProjectErrors } from '@/domain/projects/project-draft';
-import { REGIONS } from '@/domain/region';
 
 import { AppText } from '../AppText';
+import { REGION_OPTIONS } from './region-options';
 import { Field } from '../controls/Field';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { TextField } from '../controls/TextField';
@@ -16,8 +15,6 @@ const strings = projectStrings.editor;
 
 /** The numeric keypads of iOS have no minus sign. */
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
-const REGION_OPTIONS = REGIONS.map((value) => ({ value, label: commonStrings.regions[value] }));
 
 type LocationDraft = Pick<ProjectDraft, 'region' | 'lat' | 'lon'>;
 

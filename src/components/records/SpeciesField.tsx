@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { speciesStrings as strings } from '@/core/i18n/species';
-import { GENERA } from '@/domain/masters/species';
+import { GENERA } from '@/domain/masters/genera';
 
 import type { Option } from '../controls/PickerTrigger';
 import { SelectField } from '../controls/SelectField';

@@ -48,8 +48,6 @@ export const ownMasterStrings = {
   sourceHint: 'Who made it, and from what. Exports cite this text.',
   coordinatesHint: 'Optional, in degrees. A master counts for more at projects near it.',
   save: 'Save master',
-  errorCount: (count: number): string =>
-    `Check the ${count === 1 ? 'marked field' : `${count} marked fields`}.`,
   errors: {
     speciesMissing: 'Choose a species.',
     sourceMissing: 'Enter the source.',

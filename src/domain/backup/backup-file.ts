@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { Incremental } from '../incremental';
 import { favoriteSchema, settingsSchema } from '../settings';
+import { integerSchema } from '../value-schemas';
 import { BackupError } from './backup-error';
 import { createGzipLineWriter, readGzipLines } from './gzip-lines';
 import {
@@ -11,7 +12,7 @@ import {
   RECORD_TYPES,
   sumRecordCounts,
 } from './record-schemas';
-import { integerSchema, timestampSchema } from './schema-parts';
+import { timestampSchema } from './schema-parts';
 
 const FORMAT_NAME = 'latewood-backup';
 /** Increment it whenever an older app could misread or drop a part of the file. */

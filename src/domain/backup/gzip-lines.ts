@@ -1,26 +1,17 @@
 import { buf as updateCrc32 } from 'crc-32';
 import { Gunzip, Gzip, strFromU8, strToU8 } from 'fflate';
 
+import { concatenateBytes } from '../bytes';
 import type { Incremental } from '../incremental';
 import { BackupError } from './backup-error';
 
 // The chunk sizes bound the time of one step.
-const DEFLATE_CHUNK_BYTES = 8192;
+const DEFLATE_CHUNK_BYTES = 2048;
 const INFLATE_CHUNK_BYTES = 2048;
 const MAXIMUM_LINE_BYTES = 64 * 1024 * 1024;
 const LINE_FEED = 10;
 /** RFC 1952: a file ends with the CRC-32 and the length of its content, four bytes each. */
 const TRAILER_BYTES = 8;
-
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 export type GzipLineWriter = {
   writeLine: (line: string) => Incremental<void>;
@@ -29,6 +20,7 @@ export type GzipLineWriter = {
 
 export function createGzipLineWriter(): GzipLineWriter {
   const chunks: Uint8Array[] = [];
+  // Level 0 is faster, but its file for 10,000 samples would approach the limit of a restore.
   const gzip = new Gzip({ level: 1 }, (chunk) => chunks.push(chunk));
   return {
     *writeLine(line) {
@@ -40,7 +32,7 @@ export function createGzipLineWriter(): GzipLineWriter {
     },
     finishFile() {
       gzip.push(new Uint8Array(0), true);
-      return concatenateChunks(chunks);
+      return concatenateBytes(chunks);
     },
   };
 }
@@ -78,7 +70,7 @@ export function* readGzipLines(bytes: Uint8Array): Generator<string | null> {
   for (const chunk of inflateChunks(bytes)) {
     let start = 0;
     for (let end = chunk.indexOf(LINE_FEED); end >= 0; end = chunk.indexOf(LINE_FEED, start)) {
-      yield strFromU8(concatenateChunks([...lineParts, chunk.subarray(start, end)]));
+      yield strFromU8(concatenateBytes([...lineParts, chunk.subarray(start, end)]));
       lineParts = [];
       lineByteCount = 0;
       start = end + 1;
@@ -90,5 +82,5 @@ export function* readGzipLines(bytes: Uint8Array): Generator<string | null> {
     }
     yield null;
   }
-  if (lineByteCount > 0) yield strFromU8(concatenateChunks(lineParts));
+  if (lineByteCount > 0) yield strFromU8(concatenateBytes(lineParts));
 }

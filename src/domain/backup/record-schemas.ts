@@ -7,6 +7,7 @@ import type { Project } from '../projects/project';
 import { REGIONS } from '../region';
 import { type Sample, SAMPLE_STATUSES } from '../samples/sample';
 import { WIDTH_UNITS } from '../units';
+import { integerSchema, latitudeSchema, longitudeSchema } from '../value-schemas';
 import {
   candidateSchema,
   candidatesSchema,
@@ -14,7 +15,6 @@ import {
   estimateSchema,
   idSchema,
   idsSchema,
-  integerSchema,
   integersSchema,
   numbersSchema,
   timestampSchema,
@@ -27,8 +27,8 @@ const projectSchema = defineSchema<Project>()(
     name: v.string(),
     siteName: v.string(),
     region: v.picklist(REGIONS),
-    lat: v.nullable(v.pipe(v.number(), v.minValue(-90), v.maxValue(90))),
-    lon: v.nullable(v.pipe(v.number(), v.minValue(-180), v.maxValue(180))),
+    lat: v.nullable(latitudeSchema),
+    lon: v.nullable(longitudeSchema),
     notes: v.string(),
     sapwoodModelId: v.nullable(v.string()),
     archived: v.boolean(),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { Candidate, DateEstimate } from '../crossdating/types';
+import { createArraySchema, integerSchema } from '../value-schemas';
 
 type Covers<Output, T> = [T, keyof T] extends [Output, keyof Output] ? unknown : never;
 
@@ -14,14 +15,6 @@ export function defineSchema<T>() {
   ): v.GenericSchema<unknown, T> => schema;
 }
 
-/** Checks a whole array in one pass; a schema for each of millions of elements is too slow. */
-export function createArraySchema<T>(
-  isElement: (element: unknown) => boolean,
-): v.GenericSchema<T[]> {
-  return v.custom<T[]>((input) => Array.isArray(input) && input.every(isElement));
-}
-
-export const integerSchema = v.pipe(v.number(), v.safeInteger());
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 export const idSchema = v.pipe(v.string(), v.nonEmpty());
 export const idsSchema = createArraySchema<string>((element) => typeof element === 'string');

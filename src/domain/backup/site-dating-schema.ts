@@ -2,18 +2,17 @@ import * as v from 'valibot';
 
 import {
   candidatesSchema,
-  createArraySchema,
   defineSchema,
   estimateSchema,
   idSchema,
   idsSchema,
-  integerSchema,
   integersSchema,
   numbersSchema,
   timestampSchema,
 } from './schema-parts';
 import type { SiteDatingRequest, SiteGroup } from '../site-dating/types';
 import type { SiteDating } from '../site-review/site-dating';
+import { createArraySchema, integerSchema } from '../value-schemas';
 
 const siteSampleSchema = v.object({
   id: idSchema,

@@ -2,7 +2,7 @@ import { computeMean } from '../chronology/means';
 import type { ParsedSeries } from '../formats/types';
 import { convertToMicrometres, splitIntoSegments } from '../formats/widths';
 import type { Incremental } from '../incremental';
-import { normalizeSpeciesName } from '../masters/species-name';
+import { normalizeSpeciesName } from '../masters/species';
 import { MINIMUM_RING_COUNT, type NewSample, type SampleMetadata } from '../samples/sample';
 import { MICROMETRES_PER_UNIT, type WidthUnit } from '../units';
 import { getFileStem, type SeriesFile } from './series-file';

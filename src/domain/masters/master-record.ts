@@ -1,21 +1,26 @@
 import * as v from 'valibot';
 
 import { REGIONS } from '../region';
+import {
+  createArraySchema,
+  integerSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../value-schemas';
 import type { Master } from './master';
 
 export const MAXIMUM_SAMPLE_DEPTH = 65_535;
 
-const integerSchema = v.pipe(v.number(), v.safeInteger());
+function isIndexValue(value: unknown): boolean {
+  return typeof value === 'number' && value > 0 && value < Infinity;
+}
 
-/** Checks a whole array in one pass; a schema per element is too slow for 1.8 million values. */
-function createNumberArraySchema(
-  isValid: (value: number) => boolean,
-  message: string,
-): v.GenericSchema<number[]> {
-  return v.custom<number[]>(
-    (input) =>
-      Array.isArray(input) && input.every((value) => typeof value === 'number' && isValid(value)),
-    message,
+function isSampleDepth(value: unknown): boolean {
+  return (
+    typeof value === 'number' &&
+    Number.isInteger(value) &&
+    value >= 0 &&
+    value <= MAXIMUM_SAMPLE_DEPTH
   );
 }
 
@@ -28,10 +33,7 @@ export const masterRecordSchema = v.pipe(
     region: v.picklist(REGIONS),
     firstYear: integerSchema,
     lastYear: integerSchema,
-    indices: createNumberArraySchema(
-      (value) => value > 0 && value < Infinity,
-      'indices must be positive numbers',
-    ),
+    indices: createArraySchema<number>(isIndexValue, 'indices must be positive numbers'),
     treeCount: v.pipe(integerSchema, v.minValue(0)),
     sourceText: v.string(),
     version: v.pipe(integerSchema, v.minValue(0)),
@@ -39,11 +41,11 @@ export const masterRecordSchema = v.pipe(
 
     chronologyType: v.nullish(v.picklist(['regional', 'site']), 'site'),
     scientificName: v.nullish(v.string(), null),
-    lat: v.nullish(v.pipe(v.number(), v.minValue(-90), v.maxValue(90)), null),
-    lon: v.nullish(v.pipe(v.number(), v.minValue(-180), v.maxValue(180)), null),
+    lat: v.nullish(latitudeSchema, null),
+    lon: v.nullish(longitudeSchema, null),
     sampleDepth: v.nullish(
-      createNumberArraySchema(
-        (value) => Number.isInteger(value) && value >= 0 && value <= MAXIMUM_SAMPLE_DEPTH,
+      createArraySchema<number>(
+        isSampleDepth,
         `sampleDepth must be integers from 0 to ${MAXIMUM_SAMPLE_DEPTH}`,
       ),
       null,

@@ -1,6 +1,6 @@
 import { RuleError } from '../rule-error';
 import type { Master } from './master';
-import { resolveGenus } from './species';
+import { normalizeSpeciesName, resolveGenus } from './species';
 
 /** What the user states about an own master. `species` is any name that the user chose. */
 export type OwnMasterMetadata = Pick<
@@ -16,9 +16,8 @@ export type OwnMasterFields = OwnMasterMetadata &
 
 /** `Master.species` holds the genus, so a binomial moves to `scientificName`. */
 function splitSpecies(name: string): Pick<Master, 'species' | 'scientificName'> {
-  const genus = resolveGenus(name);
-  if (genus === null) return { species: name, scientificName: null };
-  return { species: genus, scientificName: name.startsWith(`${genus} `) ? name : null };
+  const species = resolveGenus(name) ?? name;
+  return { species, scientificName: normalizeSpeciesName(name) === species ? null : name };
 }
 
 function resolveMetadata(

@@ -1,8 +1,6 @@
 import { normalizeSearchText } from '../search-text';
 import { GENERA } from './genera';
 
-export { GENERA };
-
 /** Lower-case words between single spaces, padded so that `includes` matches whole words only. */
 function normalizeWords(text: string): string {
   return ` ${normalizeSearchText(text)
@@ -25,6 +23,12 @@ export function resolveGenus(text: string): string | null {
   const leadingGenus = GENERA.find(({ genus }) => words.startsWith(` ${genus.toLowerCase()} `));
   const match = leadingGenus ?? GENUS_NAMES.find((name) => words.includes(name.words));
   return match?.genus ?? null;
+}
+
+/** A code or common name from a file becomes its genus. Latin and unknown names stay as written. */
+export function normalizeSpeciesName(name: string): string {
+  const genus = resolveGenus(name);
+  return genus === null || name.startsWith(`${genus} `) ? name : genus;
 }
 
 export function getCommonName(genus: string): string | null {

@@ -1,9 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/controls/Button';
 import { TextField } from '@/components/controls/TextField';
-import { ActionBar } from '@/components/layout/ActionBar';
+import { SaveBar } from '@/components/layout/SaveBar';
 import { ScreenContainer, ScrollContent } from '@/components/layout/ScreenContainer';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { LocationFields } from '@/components/records/LocationFields';
@@ -32,7 +30,6 @@ export function MasterForm(props: MasterFormProps): ReactElement {
   const [showsErrors, setShowsErrors] = useState(false);
   const validation = validateOwnMasterDraft(draft, values.indices.length, getCurrentYear());
   const errors = showsErrors ? validation.errors : {};
-  const errorCount = Object.keys(errors).length;
 
   const save = useAction(async () => {
     setShowsErrors(true);
@@ -40,14 +37,12 @@ export function MasterForm(props: MasterFormProps): ReactElement {
   });
 
   const footer = (
-    <ActionBar>
-      {errorCount > 0 && (
-        <AppText variant="label" color="errorForeground" aria-live="polite">
-          {strings.errorCount(errorCount)}
-        </AppText>
-      )}
-      <Button label={strings.save} isPending={save.isPending} onPress={save.run} />
-    </ActionBar>
+    <SaveBar
+      label={strings.save}
+      hasErrors={showsErrors && !validation.metadata}
+      isPending={save.isPending}
+      onPress={save.run}
+    />
   );
 
   return (

@@ -10,7 +10,7 @@ import {
   listFileChronologies,
 } from '@/domain/masters/file-chronologies';
 import { createSpanDraft, type OwnMasterDraft } from '@/domain/masters/own-master-draft';
-import { normalizeSpeciesName } from '@/domain/masters/species-name';
+import { normalizeSpeciesName } from '@/domain/masters/species';
 import { useSettings } from '@/stores/useSettings';
 
 export type MasterSource = FileChronologies & { file: SeriesFile; selectedIndex: number };

@@ -10,6 +10,13 @@ import { createFakeServices, createPickedFile } from '@test/support/fake-service
 
 const ignoreProgress = () => {};
 
+/** The order of the keys in a JSON column is not part of its content. */
+function parseJsonObject(value: unknown): unknown {
+  return typeof value === 'string' && /^\{"[a-zA-Z]+":.*\}$/.test(value)
+    ? JSON.parse(value)
+    : value;
+}
+
 /** The app's state on one device, without its screens. */
 export async function createInstallation() {
   const database = await createTestDatabase();
@@ -40,7 +47,7 @@ export async function createInstallation() {
       const allChoices = { replacesConflicts: false, restoresSettings: true, ...choices };
       return restoreBackup(appState, backup, allChoices, ignoreProgress);
     },
-    /** Every raw row of every table but the library's, so that a new table cannot be overlooked. */
+    /** Every row of every table but the library's, so that a new table cannot be overlooked. */
     async dumpState() {
       const { executeQuery } = database.connection;
       const tables: Record<string, unknown[][]> = {};
@@ -49,10 +56,11 @@ export async function createInstallation() {
         [],
       )) {
         const condition = name === 'masters' ? "origin = 'own'" : 'true';
-        tables[String(name)] = await executeQuery(
+        const rows = await executeQuery(
           `select * from ${name} where ${condition} order by rowid`,
           [],
         );
+        tables[String(name)] = rows.map((row) => row.map(parseJsonObject));
       }
       return { tables, ...readPreferences() };
     },
