@@ -5,6 +5,8 @@ import {
   createAcceptance,
   findAcceptanceBlocker,
   getMasterStatus,
+  hasChangedSupport,
+  type MasterStatus,
 } from '@/domain/analyses/acceptance';
 import type { Analysis, AnalysisRun } from '@/domain/analyses/analysis';
 import type { MasterMatch } from '@/domain/crossdating/types';
@@ -15,6 +17,7 @@ import type { QueryContext } from './database';
 import { findMaster } from './master-repository';
 import { requireSample, writeSample } from './sample-rows';
 import { analyses, analysisRuns } from './schema/analyses';
+import { masters } from './schema/masters';
 
 export async function findRun({ orm }: QueryContext, id: string): Promise<AnalysisRun | null> {
   return (await orm.select().from(analysisRuns).where(eq(analysisRuns.id, id)).get()) ?? null;
@@ -40,6 +43,24 @@ export async function findAnalysis({ orm }: QueryContext, id: string): Promise<A
 
 export function listRunAnalyses({ orm }: QueryContext, runId: string): Promise<Analysis[]> {
   return orm.select().from(analyses).where(eq(analyses.runId, runId)).orderBy(analyses.rank);
+}
+
+/** The status of the master of each analysis of a run. */
+async function listMasterStatuses(
+  { orm }: QueryContext,
+  runId: string,
+): Promise<{ masterId: string; status: MasterStatus }[]> {
+  const { masterId, masterVersion } = analyses;
+  const rows = await orm
+    .select({
+      masterId,
+      masterVersion,
+      master: { version: masters.version, retired: masters.retired },
+    })
+    .from(analyses)
+    .leftJoin(masters, eq(masters.id, masterId))
+    .where(eq(analyses.runId, runId));
+  return rows.map((row) => ({ masterId: row.masterId, status: getMasterStatus(row, row.master) }));
 }
 
 // The functions below write several rows: call them inside database.runTransaction.
@@ -112,6 +133,10 @@ export async function acceptDate(
     sample,
     run,
     masterStatus: getMasterStatus(analysis, master),
+    isSupportChanged: hasChangedSupport(
+      run.estimate,
+      await listMasterStatuses(transaction, run.id),
+    ),
     endYear,
     currentYear: getCurrentYear(),
   });

@@ -10,7 +10,7 @@ import {
   listProposals,
 } from '@/domain/site-review/proposals';
 import { canSaveAsMaster } from '@/domain/site-review/review';
-import type { SiteDating } from '@/domain/site-review/site-dating';
+import { excludeContainingMasters, type SiteDating } from '@/domain/site-review/site-dating';
 
 import { acceptDate, insertRun, listRunAnalyses } from './analysis-repository';
 import type { Database, QueryContext } from './database';
@@ -29,21 +29,20 @@ async function requireCurrentRecords(
   return records;
 }
 
-/** A master that contains the sample, or another member of its group, was not searched for it. */
 function getSearch(
-  { request }: SiteDating,
-  genus: GenusDating,
-  sampleId: string,
+  dating: SiteDating,
+  { groups, searchedMasterIds }: GenusDating,
+  proposal: SampleProposal,
 ): Pick<AnalysisRun, 'method' | 'searchedMasterIds'> {
-  const groupSampleIds = genus.groups
-    .map((group) => group.members.map((member) => member.sampleId))
-    .find((sampleIds) => sampleIds.includes(sampleId));
-  const scoredSampleIds = groupSampleIds ?? [sampleId];
+  const group = groups.find(({ members }) =>
+    members.some(({ sampleId }) => sampleId === proposal.sampleId),
+  );
   return {
-    method: groupSampleIds ? 'siteChronology' : 'singleSample',
-    searchedMasterIds: genus.searchedMasterIds.filter(
-      (id) =>
-        !request.memberSampleIdsByMasterId[id]?.some((member) => scoredSampleIds.includes(member)),
+    method: group ? 'siteChronology' : 'singleSample',
+    searchedMasterIds: excludeContainingMasters(
+      dating,
+      searchedMasterIds,
+      group?.members ?? [proposal],
     ),
   };
 }
@@ -61,7 +60,7 @@ async function acceptProposal(
     throw new RuleError('siteDatingOutdated', `state of sample ${sampleId} is ${state}`);
   }
   const newRun = {
-    ...getSearch(dating, genus, sampleId),
+    ...getSearch(dating, genus, proposal),
     sampleId,
     estimate,
     widthsUm: sample.widthsUm,
@@ -97,8 +96,9 @@ export function saveGroupAsMaster(
   fields: Pick<Master, 'name' | 'species' | 'sourceText'>,
 ): Promise<Master> {
   return database.runTransaction(async (transaction) => {
-    if (!canSaveAsMaster(group))
+    if (!canSaveAsMaster(group)) {
       throw new RangeError('group must have an undisputed reliable date');
+    }
     const { region, lat, lon } = (await requireCurrentRecords(transaction, dating)).project;
     const { firstYear, indices, sampleDepth, treeCount } = group.chronology;
     return createOwnMaster(transaction, {

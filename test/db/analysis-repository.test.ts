@@ -183,3 +183,16 @@ describe('acceptDate', () => {
     expect(await getSample()).toMatchObject({ datedEndYear: 1589 });
   });
 });
+
+test('refuses a date on a current master once a supporting master has changed', async () => {
+  const database = await createTestDatabase();
+  const searchedMasters = [buildMaster(), buildMaster({ id: 'other', seed: 5 })];
+  const { analyses } = await seedRun(database, await seedSample(database), searchedMasters);
+  await publishMasterChange(database);
+
+  const acceptance = database.runTransaction((transaction) =>
+    acceptDate(transaction, analyses[1]!.id, 1589),
+  );
+
+  await expect(acceptance).rejects.toMatchObject({ code: 'masterChanged' });
+});

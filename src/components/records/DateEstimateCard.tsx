@@ -20,7 +20,12 @@ import { Column, Row } from '../layout/Stack';
 
 export type NextStep = { icon: LucideIcon; title: string; detail: string; onPress: () => void };
 
-type HeadlineProps = { estimate: DateEstimate; searchedMasterCount: number };
+type HeadlineProps = {
+  estimate: DateEstimate;
+  searchedMasterCount: number;
+  /** The records have changed since, so the year is shown without its confidence. */
+  isOutdated: boolean;
+};
 
 type DateEstimateCardProps = HeadlineProps & {
   /** Replaces the sentence for estimate.reason. */
@@ -37,9 +42,9 @@ function describeReason({ reason, confidence }: DateEstimate): string {
   return isPossibleDate ? strings.weakPossibleDate : strings.reasons[reason];
 }
 
-function Headline({ estimate, searchedMasterCount }: HeadlineProps): ReactElement {
+function Headline({ estimate, searchedMasterCount, isOutdated }: HeadlineProps): ReactElement {
   const { endYear, confidence, supportingMasterIds } = estimate;
-  const tone = CONFIDENCE_TONES[confidence];
+  const tone = CONFIDENCE_TONES[isOutdated ? 'none' : confidence];
   const backgroundColor = useTheme().colors[tone.fill];
   const isStacked = useLargeText();
   const year = endYear !== null && <AppText variant="display">{formatYear(endYear)}</AppText>;
@@ -49,12 +54,13 @@ function Headline({ estimate, searchedMasterCount }: HeadlineProps): ReactElemen
       <Column grow>
         {isStacked && year}
         <AppText variant={year ? 'bodyStrong' : 'title'} color={year ? tone.color : 'foreground'}>
-          {commonStrings.confidences[confidence]}
+          {isOutdated ? strings.outdated : commonStrings.confidences[confidence]}
         </AppText>
-        <AppText variant="detail">
-          {year && supportingMasterIds.length > 0
-            ? strings.support(supportingMasterIds.length, searchedMasterCount)
-            : strings.searched(searchedMasterCount)}
+        {supportingMasterIds.length > 0 && (
+          <AppText variant="detail">{strings.support(supportingMasterIds.length)}</AppText>
+        )}
+        <AppText variant="caption" color="foregroundMuted">
+          {strings.searched(searchedMasterCount)}
         </AppText>
       </Column>
       <Icon icon={tone.icon} size="header" color={tone.color} />

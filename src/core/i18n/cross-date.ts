@@ -18,11 +18,14 @@ export const crossDateStrings = {
   changeMasters: 'Change masters',
   outdated: {
     title: 'Outdated analysis',
-    message: 'The rings were edited after this analysis, so its dates cannot be accepted.',
+    ringsEdited: 'The rings were edited after this analysis, so its dates cannot be accepted.',
+    masterChanged:
+      'A master that supported this result has changed, so its dates cannot be accepted.',
     action: 'Cross-date again',
   },
   groupEstimate:
-    'This estimate rests on the mean of the group that this timber was dated with. The tables below are the timber’s own.',
+    'This estimate rests on the mean of the group, or on members that already had a date. The tables below are the timber’s own.',
+  reliableMember: 'This timber fits a group that has a reliable date.',
   constantWidths: 'Every ring has the same width, so there is no pattern to match.',
   nextSteps: {
     addCoordinates: { title: 'Add coordinates', detail: 'Nearby masters count for more.' },

@@ -1,13 +1,12 @@
 import type { EstimateReason, RingError } from '@/domain/crossdating/types';
 import { formatYear } from '@/domain/years';
 
-import { formatCount, formatInteger, formatStatistic } from './format';
+import { formatCount, formatStatistic } from './format';
 
 export const dateEstimateStrings = {
-  support: (supportingCount: number, searchedCount: number): string =>
-    searchedCount === 1
-      ? 'From the one master searched'
-      : `${formatInteger(supportingCount)} of ${formatCount(searchedCount, 'master')} ${supportingCount === 1 ? 'agrees' : 'agree'}`,
+  outdated: 'Outdated result',
+  support: (supportingCount: number): string =>
+    `Supported by ${formatCount(supportingCount, 'master')}`,
   searched: (searchedCount: number): string => `${formatCount(searchedCount, 'master')} searched`,
   reasons: {
     clearMatch: 'This end year fits far better than any other, and than chance would allow.',

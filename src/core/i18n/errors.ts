@@ -11,7 +11,7 @@ const ruleMessages: Record<RuleCode, string> = {
   sampleNotFinalized: 'This sample is not finalized.',
   sampleChanged: 'The sample changed during the analysis. Cross-date it again.',
   analysisOutdated: 'The rings were edited after this analysis. Cross-date the sample again.',
-  masterChanged: 'This master has changed since the analysis. Cross-date the sample again.',
+  masterChanged: 'A master has changed since the analysis. Cross-date the sample again.',
   siteDatingOutdated: 'The records have changed since this result. Date all samples again.',
   futureEndYear: 'An end year in the future cannot be accepted.',
 };

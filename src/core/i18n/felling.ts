@@ -49,7 +49,10 @@ export const fellingStrings = {
     prompt: 'Select timbers that were felled together to combine their dates.',
     timberCount: (count: number): string => `${formatCount(count, 'timber')} combined`,
     agreement: (index: number): string => `agreement ${formatPercentage(index)}`,
+    userJudgement: 'Rests on a date of your own judgement',
     withheld: 'No common felling date',
+    shortDisagreement: (index: number): string =>
+      `Agreement ${formatPercentage(Math.floor(index))}, under ${MIN_AGREEMENT_INDEX}%.`,
     disagreement: (index: number): string =>
       `Their agreement is ${formatPercentage(Math.floor(index))}; one felling needs at least ${MIN_AGREEMENT_INDEX}%. They may be from different phases, or reused.`,
   },

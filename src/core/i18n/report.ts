@@ -39,6 +39,8 @@ export const reportStrings = {
       `The project has ${formatCount(sampleCount, 'sample')}. No date has been accepted.`,
     floating: (count: number): string =>
       `${count} undated samples match others and are shown at their relative positions.`,
+    reliable: (count: number): string =>
+      `${formatCount(count, 'date was', 'dates were')} rated as reliable by the software.`,
     userJudgements: (count: number): string =>
       `${formatCount(count, 'date was', 'dates were')} accepted on the analyst’s own judgement, not rated as reliable by the software, and ${count === 1 ? 'is' : 'are'} marked †.`,
     combination: (labels: string[]): string =>
@@ -79,9 +81,10 @@ export const reportStrings = {
     title: 'Best matches',
     chronology: (genus: string, sampleCount: number, { startYear, endYear }: YearSpan): string =>
       `${genus} site chronology, ${formatYearSpan(startYear, endYear)} (mean of ${sampleCount} samples)`,
+    unreliableChronology: 'The software does not rate the date of this chronology as reliable.',
     members: (labels: string[]): string => `Averaged from ${labels.join(', ')}.`,
     samples: 'Individual samples',
-    key: 'The first master of each sample is the one on which its date was accepted. A sample dated in a group rests on the match of the group’s mean, so its own t may be low.',
+    key: 'The first master of each sample is the one on which its date was accepted. A sample dated in a group rests on the match of the group’s mean or on its dated members, so its own t may be low.',
     sample: 'Sample',
     master: 'Master',
     statistics: ['End year', 'Overlap', 't', 'r', 'Sign agreement'],
@@ -89,7 +92,7 @@ export const reportStrings = {
   },
   overlays: {
     title: 'Overlay charts',
-    key: 'Baillie-Pilcher indices of the sample (thick orange line) and the master (thin blue line) at the accepted position. Extreme values are clipped.',
+    key: 'Baillie-Pilcher indices of the sample (thick orange line) and the master (thin blue line) at the accepted position. The index of a missing ring is clipped.',
     caption: (masterName: string, t: string): string => `${masterName}, t = ${t}`,
   },
   sapwood: {
@@ -103,8 +106,8 @@ export const reportStrings = {
   method: {
     title: 'Method',
     paragraphs: [
-      'Latewood compares a series with the masters of its genus at every position that overlaps by 30 years or more. The t-values follow Baillie & Pilcher (1973): widths are indexed as the logarithm of their percentage of a five-year mean, and t is computed from the correlation r of the overlap less its four end years. Sign agreement (Gleichläufigkeit) is the share of year-to-year changes with the same direction.',
-      'The highest t alone does not decide a date, because a search of many masters produces high values by chance. Latewood weighs the evidence of all masters searched for each end year against all other years, and against the possibility that the true year is not covered. It rates a date as reliable only when one year clearly prevails.',
+      'Latewood compares a series with the selected masters, by default those of its genus and region, at every position that overlaps by 30 years or more. The t-values follow Baillie & Pilcher (1973): widths are indexed as the logarithm of their percentage of a five-year mean, and t is computed from the correlation r of the overlap less its four end years. Sign agreement (Gleichläufigkeit) is the share of year-to-year changes with the same direction.',
+      'The highest t alone does not decide a date, because a search of many masters produces high values by chance. For the date estimate, sample and masters are log-transformed and whitened. The sample is correlated with the mean of each master and its neighbours and, if the site has coordinates, with a reference interpolated for the site. Each correlation becomes a likelihood ratio of a true against a chance match; the ratios are averaged for each end year, weighted by distance, species and replication. A date is rated as reliable only when its year clearly outweighs all other years, a missing or false ring, and the possibility that the library does not cover it. An error in the outermost rings can go undetected.',
       'For a site chronology, samples of one genus that match each other are standardized and averaged, and their mean is dated in the same way, or from members that already have a date. No sample is scored against a mean or master that contains it. Years are those of the last measured ring; there is no year 0.',
     ],
     versions: (appVersion: string | undefined, libraryVersions: number[]): string =>

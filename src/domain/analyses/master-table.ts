@@ -1,11 +1,12 @@
+import { getMasterStatus, type MasterStatus } from './acceptance';
+import type { Analysis, AnalysisRun } from './analysis';
 import { computeCandidateTable } from '../crossdating/candidate-table';
 import { computeDistanceKm, getCoordinates } from '../crossdating/distance';
 import { computePositionStatistics } from '../crossdating/position-statistics';
 import type { Candidate, MasterMatch, MasterSeries } from '../crossdating/types';
 import type { Master, MasterSummary } from '../masters/master';
 import type { Coordinates } from '../region';
-import { getMasterStatus, type MasterStatus } from './acceptance';
-import type { Analysis, AnalysisRun } from './analysis';
+import type { Sample } from '../samples/sample';
 
 /** The candidate table of one searched master, stored with the run or computed on demand. */
 export type MasterTable = MasterMatch &
@@ -52,6 +53,14 @@ export function computeMasterTable(
     status: 'current',
     series: master,
   };
+}
+
+/** True when the sample's current date rests on `table`. */
+export function isAcceptedTable(
+  { analysisId }: MasterTable,
+  { acceptedAnalysisId }: Pick<Sample, 'acceptedAnalysisId'>,
+): boolean {
+  return analysisId !== null && analysisId === acceptedAnalysisId;
 }
 
 /** The candidates, followed by an accepted position that is not among them. */

@@ -24,28 +24,34 @@ function multiplyDistributions(
   distributions: YearDistribution[],
   earliestYear: number,
 ): YearDistribution | null {
-  let weights = [...distributions[0]!.keys()]
-    .filter((year) => year >= earliestYear)
-    .map((year): [number, number] => [year, 1]);
-  for (const distribution of distributions) {
+  const firstYear = Math.max(earliestYear, ...distributions.map((factor) => factor.firstYear));
+  const yearCount = Math.min(
+    ...distributions.map((factor) => factor.firstYear + factor.probabilities.length - firstYear),
+  );
+  if (yearCount <= 0) return null;
+
+  let product: YearDistribution = { firstYear, probabilities: new Float64Array(yearCount).fill(1) };
+  for (const factor of distributions) {
+    const offset = firstYear - factor.firstYear;
+    const weights = factor.probabilities.slice(offset, offset + yearCount);
+    for (let index = 0; index < yearCount; index++)
+      weights[index]! *= product.probabilities[index]!;
     // Normalizing after each factor keeps the product of hundreds of timbers from underflowing.
-    const product = normalizeWeights(
-      weights
-        .filter(([year]) => distribution.has(year))
-        .map(([year, weight]) => [year, weight * distribution.get(year)!]),
-      0,
-    );
-    if (product === null) return null;
-    weights = [...product];
+    const normalized = normalizeWeights(firstYear, weights, 0);
+    if (normalized === null) return null;
+    product = normalized;
   }
-  return new Map(weights);
+  return product;
 }
 
 function computeAgreementIndex(own: YearDistribution, combined: YearDistribution | null): number {
+  if (combined === null) return 0;
+  const offset = own.firstYear - combined.firstYear;
   let crossSum = 0;
   let squareSum = 0;
-  for (const [year, probability] of own) {
-    crossSum += probability * (combined?.get(year) ?? 0);
+  for (let index = 0; index < own.probabilities.length; index++) {
+    const probability = own.probabilities[index]!;
+    crossSum += probability * (combined.probabilities[offset + index] ?? 0);
     squareSum += probability * probability;
   }
   return (100 * crossSum) / squareSum;

@@ -1,11 +1,11 @@
-import { resolveGenus } from '../masters/species';
-import type { Sample } from '../samples/sample';
 import type { SapwoodModel } from './sapwood-models';
 import {
   computeHighestDensityInterval,
   computeSapwoodDistribution,
   type YearDistribution,
 } from './year-distribution';
+import { resolveGenus } from '../masters/species';
+import type { Sample } from '../samples/sample';
 
 /** A sample with the year of its last ring, accepted or proposed. */
 export type FellingSample = Pick<Sample, 'species' | 'barkEdge' | 'sapwoodRingCount'> & {
@@ -25,7 +25,9 @@ export function computeFellingEvidence(
   { species, barkEdge, sapwoodRingCount, datedEndYear }: FellingSample,
   model: SapwoodModel | null,
 ): FellingEvidence {
-  if (barkEdge) return { distribution: new Map([[datedEndYear, 1]]) };
+  if (barkEdge) {
+    return { distribution: { firstYear: datedEndYear, probabilities: Float64Array.of(1) } };
+  }
 
   const distribution =
     model !== null && resolveGenus(species) === 'Quercus'
@@ -41,7 +43,7 @@ export function computeFellingEvidence(
 /** Only a bark edge gives a distribution of a single year. */
 export function summarizeDistribution(distribution: YearDistribution): FellingDate {
   const interval = computeHighestDensityInterval(distribution);
-  return distribution.size === 1
+  return distribution.probabilities.length === 1
     ? { kind: 'exact', year: interval.earliestYear }
     : { kind: 'range', ...interval };
 }

@@ -8,8 +8,8 @@ const MAX_LOST_RING_COUNT = 100;
 /** With less probability left beyond the counted rings, the model does not describe the timber. */
 const MIN_REMAINING_MASS = 0.001;
 
-/** The probability of each felling year; the values sum to 1. */
-export type YearDistribution = ReadonlyMap<number, number>;
+/** The probabilities of consecutive felling years; they sum to 1. */
+export type YearDistribution = { firstYear: number; probabilities: Float64Array };
 
 /** Inclusive years, and the probability that they hold. */
 type YearInterval = { earliestYear: number; latestYear: number; probability: number };
@@ -20,13 +20,18 @@ function computeLogNormalDensity(ringCount: number, { meanLog, sdLog }: SapwoodM
   return Math.exp(-0.5 * z * z) / (ringCount * sdLog * Math.sqrt(2 * Math.PI));
 }
 
-/** Scales the weights of years to sum to 1; null when their sum is not above minimumSum. */
+/** Scales the weights of consecutive years to sum to 1; null unless their sum exceeds minimumSum. */
 export function normalizeWeights(
-  weights: [year: number, weight: number][],
+  firstYear: number,
+  weights: Float64Array,
   minimumSum: number,
 ): YearDistribution | null {
-  const sum = weights.reduce((total, [, weight]) => total + weight, 0);
-  return sum > minimumSum ? new Map(weights.map(([year, weight]) => [year, weight / sum])) : null;
+  let sum = 0;
+  for (let index = 0; index < weights.length; index++) sum += weights[index]!;
+  if (sum <= minimumSum) return null;
+  const probabilities = new Float64Array(weights.length);
+  for (let index = 0; index < weights.length; index++) probabilities[index] = weights[index]! / sum;
+  return { firstYear, probabilities };
 }
 
 /**
@@ -38,25 +43,27 @@ export function computeSapwoodDistribution(
   sapwoodRingCount: number,
   model: SapwoodModel,
 ): YearDistribution | null {
-  return normalizeWeights(
-    Array.from({ length: MAX_LOST_RING_COUNT + 1 }, (_, lostRingCount) => [
-      endYear + lostRingCount,
-      computeLogNormalDensity(sapwoodRingCount + lostRingCount, model),
-    ]),
-    MIN_REMAINING_MASS,
-  );
+  const weights = new Float64Array(MAX_LOST_RING_COUNT + 1);
+  for (let lostRingCount = 0; lostRingCount < weights.length; lostRingCount++) {
+    weights[lostRingCount] = computeLogNormalDensity(sapwoodRingCount + lostRingCount, model);
+  }
+  return normalizeWeights(endYear, weights, MIN_REMAINING_MASS);
 }
 
 /** The most probable years that together reach CREDIBLE_MASS, ties included. */
-export function computeHighestDensityInterval(distribution: YearDistribution): YearInterval {
-  const years = [];
+export function computeHighestDensityInterval({
+  firstYear,
+  probabilities,
+}: YearDistribution): YearInterval {
   let probability = 0;
-  let previousDensity = Infinity;
-  for (const [year, density] of [...distribution].sort((first, second) => second[1] - first[1])) {
-    if (probability >= CREDIBLE_MASS && density < previousDensity) break;
-    years.push(year);
+  let lowestDensity = Infinity;
+  for (const density of probabilities.slice().sort().reverse()) {
+    if (probability >= CREDIBLE_MASS && density < lowestDensity) break;
     probability += density;
-    previousDensity = density;
+    lowestDensity = density;
   }
-  return { earliestYear: Math.min(...years), latestYear: Math.max(...years), probability };
+  const firstIndex = probabilities.findIndex((density) => density >= lowestDensity);
+  let lastIndex = probabilities.length - 1;
+  while (probabilities[lastIndex]! < lowestDensity) lastIndex--;
+  return { earliestYear: firstYear + firstIndex, latestYear: firstYear + lastIndex, probability };
 }

@@ -3,7 +3,7 @@ import type { SapwoodModel } from '../felling/sapwood-models';
 import type { Incremental } from '../incremental';
 import { findOutdatedReason, type OutdatedReason, type SiteRecords } from './outdated-reason';
 import { getProposalState, type ProposalState } from './proposals';
-import type { SiteDating } from './site-dating';
+import { excludeContainingMasters, type SiteDating } from './site-dating';
 import { createDatedTimber, createFloatingTimber, type Timber } from './timber';
 import { getProjectSapwoodModel } from '../felling/select-sapwood-model';
 import type { Sample } from '../samples/sample';
@@ -20,6 +20,7 @@ export type ReviewedSample = {
   proposal: GroupMember | UngroupedSample;
   state: ProposalState;
   conflict: DateConflict | null;
+  isOutdated: boolean;
   /** The position in its group; null for an ungrouped sample. */
   timber: Timber | null;
 };
@@ -34,6 +35,7 @@ export type ReviewedGroup = {
   number: number;
   genus: string;
   searchedMasterCount: number;
+  isOutdated: boolean;
   group: SiteGroup;
   members: ReviewedMember[];
   matches: GroupMatch[];
@@ -58,9 +60,11 @@ function createMemberTimber(
   group: SiteGroup,
   model: SapwoodModel | null,
 ): Timber {
-  if (group.basis === 'floating') return createFloatingTimber(sample, member.relativeEndYear);
-  const datedEndYear = group.chronology.firstYear + member.relativeEndYear - 1;
-  return createDatedTimber({ ...sample, datedEndYear }, model);
+  // With a suspected ring error, the proposed year may differ by one from the relative position.
+  const datedEndYear = member.estimate.endYear;
+  return group.basis === 'floating' || datedEndYear === null
+    ? createFloatingTimber(sample, member.relativeEndYear)
+    : createDatedTimber({ ...sample, datedEndYear }, model);
 }
 
 /** A master that was changed or deleted since is no longer evidence. */
@@ -83,6 +87,8 @@ export function* buildSiteReview(
   records: SiteRecords,
 ): Incremental<SiteReview> {
   const model = getProjectSapwoodModel(records.project);
+  const outdatedReason = findOutdatedReason(dating, records);
+  const isOutdated = outdatedReason !== null;
   const samplesById = new Map(records.samples.map((sample) => [sample.id, sample]));
 
   function* reviewMembers(group: SiteGroup): Incremental<ReviewedMember[]> {
@@ -95,6 +101,7 @@ export function* buildSiteReview(
         proposal,
         state: getProposalState(proposal, sample),
         conflict: group.conflicts.find(({ sampleId }) => sampleId === sample.id) ?? null,
+        isOutdated,
         timber: createMemberTimber(sample, proposal, group, model),
       });
       yield;
@@ -106,7 +113,7 @@ export function* buildSiteReview(
     const sample = samplesById.get(proposal.sampleId);
     if (!sample) return [];
     const state = getProposalState(proposal, sample);
-    return [{ sample, proposal, state, conflict: proposal.conflict, timber: null }];
+    return [{ sample, proposal, state, conflict: proposal.conflict, isOutdated, timber: null }];
   }
 
   const genera: ReviewedGenus[] = [];
@@ -120,7 +127,9 @@ export function* buildSiteReview(
       groups.push({
         number: ++groupCount,
         genus,
-        searchedMasterCount: searchedMasterIds.length,
+        searchedMasterCount: excludeContainingMasters(dating, searchedMasterIds, group.members)
+          .length,
+        isOutdated,
         group,
         members,
         matches,
@@ -132,7 +141,7 @@ export function* buildSiteReview(
 
   return {
     dating,
-    outdatedReason: findOutdatedReason(dating, records),
+    outdatedReason,
     addedSampleCount: records.samples.length - genera.flatMap(listReviewedSamples).length,
     genera,
   };

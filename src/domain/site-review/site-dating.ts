@@ -1,6 +1,6 @@
 import { listProposals } from './proposals';
 import type { MasterSummary } from '../masters/master';
-import type { SiteDatingRequest, SiteDatingResult } from '../site-dating/types';
+import type { SampleProposal, SiteDatingRequest, SiteDatingResult } from '../site-dating/types';
 
 /** The latest dating of all samples of a project. Plain JSON. */
 export type SiteDating = {
@@ -28,4 +28,16 @@ export function getCitedMasterVersions(
   return Object.fromEntries(
     masters.filter(({ id }) => citedIds.has(id)).map(({ id, version }) => [id, version]),
   );
+}
+
+/** A master that contains one of the samples was not searched for them. */
+export function excludeContainingMasters(
+  { request }: SiteDating,
+  masterIds: readonly string[],
+  proposals: readonly SampleProposal[],
+): string[] {
+  return masterIds.filter((id) => {
+    const memberIds = request.memberSampleIdsByMasterId[id];
+    return !memberIds || !proposals.some(({ sampleId }) => memberIds.includes(sampleId));
+  });
 }

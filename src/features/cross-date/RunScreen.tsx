@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { crossDateStrings as strings } from '@/core/i18n/cross-date';
 import { loadRunResultsWithMaster, type RunResults } from '@/db/cross-date-repository';
 import type { Database } from '@/db/database';
+import { isAcceptedTable } from '@/domain/analyses/master-table';
 import { useQuery } from '@/stores/useQuery';
 
 import { RunResultsView } from './results/RunResultsView';
@@ -22,7 +23,7 @@ function RunContent({ results, masterId }: MasterChoice & { results: RunResults 
   const { run, sample, tables } = results;
   const table =
     tables.find((candidate) => candidate.masterId === masterId) ??
-    tables.find(({ analysisId }) => analysisId && analysisId === sample.acceptedAnalysisId) ??
+    tables.find((candidate) => isAcceptedTable(candidate, sample)) ??
     tables[0];
   const header = (
     <ScreenHeader

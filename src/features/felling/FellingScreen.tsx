@@ -29,7 +29,7 @@ function NoDates({ project }: { project: Project }): ReactElement {
 }
 
 function FellingDates({ overview }: { overview: FellingOverview }): ReactElement {
-  const { project, model, timbers } = overview;
+  const { project, model, timbers, userJudgedSampleIds } = overview;
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   const combination = useMemo(
     () =>
@@ -54,7 +54,7 @@ function FellingDates({ overview }: { overview: FellingOverview }): ReactElement
           trailing={<IconButton icon={FileText} label={strings.report} onPress={openReport} />}
         />
       }
-      footer={timbers.length > 1 && <CombinationBar combination={combination} />}
+      footer={timbers.length > 1 && <CombinationBar {...{ combination, userJudgedSampleIds }} />}
     >
       <FellingList {...{ overview, selectedIds, combination }} onSelect={setSelectedIds} />
     </ScreenContainer>

@@ -83,8 +83,11 @@ async function loadChronology(
     genus: group.genus,
     startYear: endYear - group.group.chronology.indices.length + 1,
     endYear,
-    isUserJudgement: group.group.estimate.confidence !== 'high',
+    isReliable: group.group.estimate.confidence === 'high',
     memberLabels: group.members.map(({ sample }) => sample.sampleId),
+    conflicts: group.members.flatMap(({ sample, conflict }) =>
+      conflict ? { ...conflict, label: sample.sampleId } : [],
+    ),
     matches: matches.map(({ masterId, masterName, candidate }) => ({
       masterName,
       candidate,

@@ -3,6 +3,7 @@ import type { Candidate } from '@/domain/crossdating/types';
 import type { SapwoodModel } from '@/domain/felling/sapwood-models';
 import type { Project } from '@/domain/projects/project';
 import type { Sample } from '@/domain/samples/sample';
+import type { DateConflict } from '@/domain/site-dating/types';
 import type { DatedTimber, Timber, TimberCombination } from '@/domain/site-review/timber';
 import type { YearSpan } from '@/domain/years';
 
@@ -30,7 +31,9 @@ export type TimberSet = {
 export type ReportedChronology = YearSpan & {
   genus: string;
   memberLabels: string[];
-  isUserJudgement: boolean;
+  isReliable: boolean;
+  /** The members whose accepted year differs from their position in the chronology. */
+  conflicts: (DateConflict & { label: string })[];
   matches: CitedMatch[];
 };
 

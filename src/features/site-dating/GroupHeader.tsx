@@ -15,7 +15,7 @@ type GroupHeaderProps = { group: ReviewedGroup; onOpenEvidence: () => void };
 
 /** The date of a group and what it rests on. */
 export function GroupHeader({ group, onOpenEvidence }: GroupHeaderProps): ReactElement {
-  const { number, members, matches, searchedMasterCount } = group;
+  const { number, members, matches, searchedMasterCount, isOutdated } = group;
   const { estimate, basis, chronology, anchorSampleIds } = group.group;
   const [bestMatch] = matches;
   const anchorLabels = members
@@ -36,6 +36,7 @@ export function GroupHeader({ group, onOpenEvidence }: GroupHeaderProps): ReactE
       <DateEstimateCard
         estimate={estimate}
         searchedMasterCount={searchedMasterCount}
+        isOutdated={isOutdated}
         explanation={strings.bases[basis]}
         note={anchorLabels.length > 0 ? strings.anchors(anchorLabels) : undefined}
       >

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
-import { ConfidenceBadge } from '@/components/feedback/Badges';
 import { Banner } from '@/components/feedback/Banner';
 import { Dialog } from '@/components/feedback/Dialog';
 import { CoreStrip } from '@/components/graphics/CoreStrip';
@@ -19,6 +18,7 @@ import type { ReviewedSample } from '@/domain/site-review/review';
 import { formatYear } from '@/domain/years';
 
 import { MatchStatistics } from './MatchStatistics';
+import { ProposalBadge } from './ProposalBadge';
 import { getProposalWarning, isExcluded } from './proposal-notes';
 
 const strings = siteDatingStrings.sample;
@@ -40,14 +40,14 @@ function MemberFit({ fit }: Pick<GroupMember, 'fit'>): ReactElement {
 
 function ProposalEvidence({ entry }: { entry: ReviewedSample }): ReactElement {
   const { sample, proposal, timber } = entry;
-  const { endYear, confidence, ringError } = proposal.estimate;
+  const { endYear, ringError } = proposal.estimate;
   const warning = getProposalWarning(entry);
   return (
     <>
       <CoreStrip {...sample} size="preview" />
       <Row wrap justify="space-between">
         {endYear !== null && <AppText variant="display">{formatYear(endYear)}</AppText>}
-        <ConfidenceBadge confidence={confidence} />
+        <ProposalBadge entry={entry} />
       </Row>
       {timber?.fellingDate && <AppText>{formatFellingDate(timber.fellingDate)}</AppText>}
       {'fit' in proposal && <MemberFit fit={proposal.fit} />}

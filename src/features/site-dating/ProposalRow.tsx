@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Checkbox } from '@/components/controls/Checkbox';
-import { ConfidenceBadge, StatusBadge } from '@/components/feedback/Badges';
+import { StatusBadge } from '@/components/feedback/Badges';
 import { TimberBar } from '@/components/graphics/BarDiagram';
 import type { SpanScale } from '@/components/graphics/SpanBar';
 import { Row } from '@/components/layout/Stack';
@@ -18,7 +18,8 @@ import { isAcceptable } from '@/domain/site-review/proposals';
 import type { ReviewedSample } from '@/domain/site-review/review';
 import { computeDatedSpan, formatYearSpan } from '@/domain/years';
 
-import { getProposalWarning, isExcluded } from './proposal-notes';
+import { ProposalBadge } from './ProposalBadge';
+import { getConfidenceLabel, getProposalWarning, isExcluded } from './proposal-notes';
 
 type ProposalRowProps = {
   entry: ReviewedSample;
@@ -49,23 +50,22 @@ function renderLeading({ entry, isSelected, onSelect }: ProposalRowProps): React
   return <Icon icon={Minus} color="foregroundMuted" />;
 }
 
-function renderBadge({ sample, proposal, state, timber }: ReviewedSample): ReactElement | null {
+function renderBadge(entry: ReviewedSample): ReactElement | null {
+  const { sample, state, timber } = entry;
   if (state === 'dated') return <StatusBadge status={sample.status} />;
   // The header of a group states the confidence that its members share by default.
   if (timber && state !== 'possible') return null;
-  return <ConfidenceBadge inline confidence={proposal.estimate.confidence} />;
+  return <ProposalBadge inline entry={entry} />;
 }
 
 export function ProposalRow(props: ProposalRowProps): ReactElement {
   const { entry, scale, onPress } = props;
-  const { sample, proposal, state, timber } = entry;
+  const { sample, state, timber } = entry;
   const years = formatYears(entry);
   const warning = getProposalWarning(entry);
   const exclusionNote = isExcluded(entry) ? strings.removed : null;
   const status =
-    state === 'dated'
-      ? commonStrings.statuses[sample.status]
-      : commonStrings.confidences[proposal.estimate.confidence];
+    state === 'dated' ? commonStrings.statuses[sample.status] : getConfidenceLabel(entry);
   const description = [status, years, timber && describeTimber(timber), warning, exclusionNote];
 
   return (

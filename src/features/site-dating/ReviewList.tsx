@@ -27,7 +27,7 @@ type ReviewListProps = {
   /** True while the result is outdated or being replaced. */
   isLocked: boolean;
   isSelected: (entry: ReviewedSample) => boolean;
-  onSelect: (sampleId: string, isSelected: boolean) => void;
+  onSelect: (entry: ReviewedSample, isSelected: boolean) => void;
   onOpenDialog: (dialog: ReviewDialog) => void;
   onStartAgain: () => void;
 };
@@ -74,9 +74,7 @@ function renderContent(item: ReviewItem, props: ReviewListProps): ReactElement {
           entry={item.entry}
           scale={item.scale}
           isSelected={props.isSelected(item.entry)}
-          onSelect={
-            isLocked ? null : (isSelected) => props.onSelect(item.entry.sample.id, isSelected)
-          }
+          onSelect={isLocked ? null : (isSelected) => props.onSelect(item.entry, isSelected)}
           onPress={() => onOpenDialog({ kind: 'sample', entry: item.entry })}
         />
       );

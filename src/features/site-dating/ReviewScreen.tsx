@@ -11,6 +11,7 @@ import { siteDatingStrings as strings } from '@/core/i18n/site-dating';
 import { SPACING } from '@/core/theme/dimensions';
 import type { OwnMasterMembers } from '@/db/site-dating-repository';
 import type { Project } from '@/domain/projects/project';
+import { isAcceptable } from '@/domain/site-review/proposals';
 import {
   listReviewedSamples,
   type ReviewedSample,
@@ -36,6 +37,11 @@ const VIEW_OPTIONS = (['groups', 'tValues'] as const).map((value) => ({
   label: strings.views[value],
 }));
 
+/** A choice holds for one proposal; a new result with another year or confidence starts anew. */
+function getChoiceKey({ sample, proposal, state }: ReviewedSample): string {
+  return `${sample.id} ${proposal.estimate.endYear} ${state}`;
+}
+
 export function ReviewScreen({
   project,
   review,
@@ -44,15 +50,12 @@ export function ReviewScreen({
 }: ReviewScreenProps): ReactElement {
   const [view, setView] = useState<'groups' | 'tValues'>('groups');
   const [dialog, setDialog] = useState<ReviewDialog | null>(null);
-  // Only the user's own choices are kept, so that a new result selects its reliable dates anew.
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const { excludedSampleIds } = review.dating.request;
   const isLocked = run.isRunning || review.outdatedReason !== null;
 
-  const isSelected = ({ sample, state }: ReviewedSample): boolean =>
-    state === 'reliable'
-      ? choices[sample.id] !== false
-      : state === 'possible' && !!choices[sample.id];
+  const isSelected = (entry: ReviewedSample): boolean =>
+    isAcceptable(entry.state) && (choices[getChoiceKey(entry)] ?? entry.state === 'reliable');
   const startAgain = (): void => void run.start(excludedSampleIds);
 
   function setExcluded(sampleId: string, isExcluded: boolean): void {
@@ -104,7 +107,9 @@ export function ReviewScreen({
         <ReviewList
           {...{ review, ownMasters, isLocked, isSelected }}
           region={project.region}
-          onSelect={(sampleId, isChosen) => setChoices({ ...choices, [sampleId]: isChosen })}
+          onSelect={(entry, isChosen) =>
+            setChoices({ ...choices, [getChoiceKey(entry)]: isChosen })
+          }
           onOpenDialog={setDialog}
           onStartAgain={startAgain}
         />

@@ -57,6 +57,13 @@ describe('estimate', () => {
     expect(getAcceptButton()).toBeDisabled();
   });
 
+  test('counts the supporting masters apart from the searched ones', async () => {
+    await openResults({ run: { searchedMasterIds: [buildMaster().id, 'second', 'third'] } });
+
+    expect(screen.getByText('Supported by 1 master')).toBeOnTheScreen();
+    expect(screen.getByText('3 masters searched')).toBeOnTheScreen();
+  });
+
   test('names the competing years', async () => {
     const estimate = buildEstimate({ reason: 'competingYears', alternativeEndYears: [1702, -9] });
 
@@ -264,6 +271,8 @@ describe('accept', () => {
     await app.openResults();
 
     expect(screen.getByText('Outdated analysis')).toBeOnTheScreen();
+    expect(screen.queryByText('Reliable date')).toBeNull();
+    expect(getSelectedRows()).toEqual([]);
     expect(screen.getByText('S-01 · 140 rings')).toBeOnTheScreen();
     expect(getAcceptButton()).toBeDisabled();
   });
@@ -304,6 +313,20 @@ describe('library changes', () => {
     expect(getAcceptButton()).toBeDisabled();
   });
 
+  test('a changed supporting master outdates the estimate on every other master', async () => {
+    const app = await arrangeRun({
+      masters: [buildMaster(), buildMaster({ id: 'other', name: 'Other oak', seed: 5 })],
+    });
+    await publishMasterChange(app.database);
+    await app.openResults();
+
+    await press(/^Other oak/, 'radio');
+    await press(/^End year 1589/, 'radio');
+
+    expect(screen.getByText('Outdated result')).toBeOnTheScreen();
+    expect(getAcceptButton()).toBeDisabled();
+  });
+
   test('a retired master still shows the overlay of its accepted date', async () => {
     const app = await createTestApp();
     const { runId } = await seedDatedSample(app.database);
@@ -312,6 +335,7 @@ describe('library changes', () => {
     await app.open(`/run/${runId}`);
 
     expect(screen.getByText('master retired')).toBeOnTheScreen();
+    expect(screen.getByText('Reliable date')).toBeOnTheScreen();
     expect(getChart()).toHaveAccessibleName(/ending in 1589/);
   });
 });

@@ -4,7 +4,7 @@ import { findProject } from '@/db/project-repository';
 import type { NewSample } from '@/domain/samples/sample';
 import { createTestApp, press, selectOption } from '@test/support/render-app';
 import { seedDatedSample, seedProject, seedSample } from '@test/support/seed';
-import { buildTimber } from '@test/support/seed-site';
+import { buildTimber, seedAcceptedYear, seedSite } from '@test/support/seed-site';
 
 const GDANSK = { lat: 54.35, lon: 18.65 };
 
@@ -65,6 +65,20 @@ test('withholds the combined date when the timbers disagree', async () => {
 
   expect(screen.getByText('No common felling date')).toBeOnTheScreen();
   expect(screen.queryByTestId('combined-felling-date')).toBeNull();
+});
+
+test("marks a combined date that rests on the user's judgement", async () => {
+  const app = await createTestApp();
+  const { projectId, ids } = await seedSite(app.database);
+  await seedAcceptedYear(app.database, ids.A!, 1560);
+  await seedAcceptedYear(app.database, ids.B!, 1700);
+  await app.open(`/felling/${projectId}`);
+
+  await press('Select all');
+
+  expect(screen.getByTestId('combined-felling-date')).toHaveTextContent(
+    /Felled 1700 or laterRests on a date of your own judgement$/,
+  );
 });
 
 test('explains that dates come first', async () => {

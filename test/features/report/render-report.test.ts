@@ -6,8 +6,10 @@ import { runToCompletion } from '@/domain/incremental';
 import { loadReport } from '@/features/report/load-report';
 import { renderReport } from '@/features/report/render-report';
 import { createTestDatabase } from '@test/support/database';
-import { buildWidths } from '@test/support/records';
+import { buildMaster, buildWidths } from '@test/support/records';
+import { seedDatedSample } from '@test/support/seed';
 import {
+  buildTimber,
   FLOATING_TIMBERS,
   seedAcceptedYear,
   seedSite,
@@ -95,6 +97,32 @@ test("marks a date that was accepted on the user's judgement", async () => {
 
   expect(text).toContain('1590–1700 †');
   expect(text).toContain('1 date was accepted on the analyst’s own judgement');
+});
+
+test("marks the dated span when a date of the user's judgement bounds it", async () => {
+  const { database, projectId, ids } = await createAcceptedSite();
+  await seedAcceptedYear(database, ids.C!, 1700);
+
+  expect(await renderText(database, projectId)).toContain('Dated rings 1450–1700 †');
+});
+
+test('states the conflict of a chronology with the date of a member', async () => {
+  const { database, projectId, ids } = await createAcceptedSite();
+  await seedAcceptedYear(database, ids.B!, 1700);
+  await seedSiteDating(database, projectId);
+
+  expect(await renderText(database, projectId)).toContain(
+    'does not rate the date of this chronology as reliable. B is dated to 1700 but fits the group at 1575.',
+  );
+});
+
+test('prints years before AD 1 as BC, without a year 0', async () => {
+  const database = await createTestDatabase();
+  const master = buildMaster({ id: 'roman', firstYear: -300, lastYear: 200, seed: 5 });
+  const timber = { ...buildTimber('R', -99, 0, master), barkEdge: true };
+  const { projectId } = await seedDatedSample(database, timber, [master]);
+
+  expect(await renderText(database, projectId)).toContain('100–1 BC Felled 1 BC');
 });
 
 test('cites the master, and states the versions that the dates were found with', async () => {

@@ -166,6 +166,29 @@ test('a sample deleted during the run makes the result outdated', async () => {
   expect(screen.queryByRole('button', { name: /^Accept/ })).toBeNull();
 });
 
+test('an outdated result calls no date reliable', async () => {
+  const site = await createSite();
+  await seedSiteDating(site.database, site.projectId);
+  await deleteSample(site.database, site.ids.B!);
+  await site.openSite();
+
+  await press(/^A\. Outdated result/);
+
+  expect(screen.queryByText('Reliable date')).toBeNull();
+});
+
+test('a selected possible date is deselected when a new run proposes another year', async () => {
+  const site = await createWeaklyAnchoredSite();
+  await site.openSite();
+  await press('Accept the date of F2', 'checkbox');
+  await act(() => seedAcceptedYear(site.database, site.ids.F1!, 1710));
+  await flushUpdates();
+
+  await press('Date all samples again');
+
+  expect(await screen.findByRole('checkbox', { name: 'Accept the date of F2' })).not.toBeChecked();
+});
+
 test('offers a new run for a sample that was added since', async () => {
   const site = await createSite();
   await seedSiteDating(site.database, site.projectId);

@@ -3,8 +3,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { Banner } from '@/components/feedback/Banner';
 import { Card, Divider } from '@/components/layout/Card';
 import { crossDateStrings } from '@/core/i18n/cross-date';
-import { findPosition, getOverlaySeries, type MasterTable } from '@/domain/analyses/master-table';
+import { getOverlaySeries, type MasterTable } from '@/domain/analyses/master-table';
 import type { OverlayMode } from '@/domain/analyses/overlay';
+import { computeOverlap, MIN_OVERLAP_YEARS } from '@/domain/crossdating/overlap';
 import type { Candidate } from '@/domain/crossdating/types';
 
 import { OverlayChart } from './OverlayChart';
@@ -32,6 +33,10 @@ export function OverlayCard(props: OverlayCardProps): ReactElement {
   const title = `${table.masterName} · ${statusLabel}`;
   if (!series) return <Banner tone="info" title={title} message={strings.unavailable} />;
 
+  const canShiftTo = (year: number): boolean =>
+    table.series !== null &&
+    computeOverlap(widthsUm.length, table.series, year).yearCount >= MIN_OVERLAP_YEARS;
+
   return (
     <Card>
       {statusLabel && <Banner isFlush tone="info" title={title} message={strings.savedValues} />}
@@ -42,10 +47,7 @@ export function OverlayCard(props: OverlayCardProps): ReactElement {
         onChangeMode={setMode}
       />
       <Divider />
-      <PositionStepper
-        {...{ position, isSelected, onShiftTo }}
-        canShiftTo={(year) => table.series !== null && findPosition(table, widthsUm, year) !== null}
-      />
+      <PositionStepper {...{ position, isSelected, canShiftTo, onShiftTo }} />
       <Divider />
       <SegmentStrip {...{ widthsUm, series, endYear }} />
     </Card>

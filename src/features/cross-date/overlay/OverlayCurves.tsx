@@ -31,7 +31,7 @@ function buildShadingPath(spans: readonly YearSpan[], xScale: Scale, yScale: Sca
     .join('');
 }
 
-/** Draws only the visible years, so a frame of a gesture costs the same for any sample length. */
+/** Draws only the visible years, with at most two points a dp, since each gesture frame redraws it. */
 export function OverlayCurves({ overlay, xScale, yScale }: OverlayCurvesProps): ReactElement {
   const { colors, curveWidths } = useTheme();
   const clipId = useId();

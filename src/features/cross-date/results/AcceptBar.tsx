@@ -12,8 +12,13 @@ import { useAction } from '@/components/useAction';
 import { getCurrentYear } from '@/core/clock';
 import { crossDateStrings } from '@/core/i18n/cross-date';
 import { SPACING } from '@/core/theme/dimensions';
+import { useLargeText } from '@/core/theme/useLargeText';
 import { acceptTableDate, type RunResults } from '@/db/cross-date-repository';
-import { findAcceptanceBlocker, isReliableEndYear } from '@/domain/analyses/acceptance';
+import {
+  findAcceptanceBlocker,
+  hasChangedSupport,
+  isReliableEndYear,
+} from '@/domain/analyses/acceptance';
 import type { MasterTable } from '@/domain/analyses/master-table';
 import { computeDatedSpan, formatYearSpan } from '@/domain/years';
 import { useAppState } from '@/stores/app-context';
@@ -82,15 +87,18 @@ function AcceptButton(props: AcceptButtonProps): ReactElement {
 
 export function AcceptBar(props: AcceptBarProps): ReactElement {
   const { results, table, endYear, isAccepted } = props;
-  const { run, sample } = results;
+  const { run, sample, tables } = results;
+  const isStacked = useLargeText();
   const blocker = findAcceptanceBlocker({
     sample,
     run,
     masterStatus: table.status,
+    isSupportChanged: hasChangedSupport(run.estimate, tables),
     endYear,
     currentYear: getCurrentYear(),
   });
   const span = endYear === null ? null : computeDatedSpan(endYear, run.widthsUm.length);
+  const spanLabel = span ? formatYearSpan(span.startYear, span.endYear) : strings.noSelection;
   const showsBlocker = blocker !== null && (!isAccepted || blocker === 'sampleFinalized');
 
   return (
@@ -100,13 +108,19 @@ export function AcceptBar(props: AcceptBarProps): ReactElement {
           {strings.blockers[blocker]}
         </AppText>
       )}
-      <Row wrap gap="xxl" style={styles.line}>
-        <Column accessible>
-          <AppText variant="caption" color="foregroundMuted">
-            {strings.selectedSpan}
-          </AppText>
+      <Row wrap justify="center">
+        <Column
+          accessible
+          aria-label={`${strings.selectedSpan}: ${spanLabel}`}
+          style={!isStacked && styles.span}
+        >
+          {!isStacked && (
+            <AppText variant="caption" color="foregroundMuted">
+              {strings.selectedSpan}
+            </AppText>
+          )}
           <AppText variant="heading" color={span ? 'foreground' : 'foregroundMuted'}>
-            {span ? formatYearSpan(span.startYear, span.endYear) : strings.noSelection}
+            {spanLabel}
           </AppText>
         </Column>
         <Column style={styles.action}>
@@ -122,6 +136,6 @@ export function AcceptBar(props: AcceptBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: SPACING.sm },
+  span: { marginRight: SPACING.xl },
   action: { flexGrow: 1 },
 });

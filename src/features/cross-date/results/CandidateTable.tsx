@@ -12,7 +12,6 @@ import { crossDateStrings } from '@/core/i18n/cross-date';
 import { formatPercentage, formatStatistic } from '@/core/i18n/format';
 import { SPACING, TOUCH_TARGET } from '@/core/theme/dimensions';
 import { createThemedStyles } from '@/core/theme/theme';
-import { useLargeText } from '@/core/theme/useLargeText';
 import { listTableRows, type MasterTable } from '@/domain/analyses/master-table';
 import { getMatchFlag, isAmbiguous } from '@/domain/crossdating/flags';
 import type { Candidate } from '@/domain/crossdating/types';
@@ -29,6 +28,10 @@ const NUMBER_COLUMNS = [
   { title: strings.glk, width: 66, format: ({ glk }: Candidate) => formatPercentage(glk) },
   { title: strings.overlap, width: 52, format: ({ overlap }: Candidate) => String(overlap) },
 ];
+
+const COLUMNS_WIDTH = NUMBER_COLUMNS.reduce((sum, { width }) => sum + width, YEAR_COLUMN_WIDTH);
+/** The margin of the screen, the border of the card and the padding of a row, on both sides. */
+const INSETS_WIDTH = 2 * (SPACING.lg + 1 + SPACING.md);
 
 type CandidateRowProps = {
   candidate: Candidate;
@@ -109,9 +112,11 @@ function HeaderRow(): ReactElement {
   );
 }
 
-/** At a large font size the columns scroll sideways, since no statistic may be truncated. */
+/** Columns that do not fit scroll sideways, since no statistic may be truncated. */
 function ColumnScroller({ children }: { children: ReactNode }): ReactNode {
-  return useLargeText() ? <ScrollView horizontal>{children}</ScrollView> : children;
+  const { width, fontScale } = useWindowDimensions();
+  const overflows = COLUMNS_WIDTH * fontScale + INSETS_WIDTH > width;
+  return overflows ? <ScrollView horizontal>{children}</ScrollView> : children;
 }
 
 type CandidateTableProps = {

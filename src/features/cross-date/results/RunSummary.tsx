@@ -15,6 +15,7 @@ import { hasConstantWidths, listNextSteps, type NextStepKind } from '@/domain/an
 import { getProjectLocation } from '@/domain/projects/project';
 
 import { MasterGrid } from './MasterGrid';
+import { findRunOutdatedReason } from './outdated-run';
 
 type RunSummaryProps = { results: RunResults; selectedMasterId: string | undefined };
 
@@ -35,10 +36,19 @@ function buildNextSteps({ run, sample, project }: RunResults): NextStep[] {
   });
 }
 
+/** Undefined when the reason of the estimate explains it. */
+function getExplanation({ widthsUm, method, estimate }: AnalysisRun): string | undefined {
+  if (hasConstantWidths(widthsUm)) return strings.constantWidths;
+  return method === 'siteChronology' && estimate.confidence === 'high'
+    ? strings.reliableMember
+    : undefined;
+}
+
 /** The date estimate of the run, and the choice of the master whose evidence is shown. */
 export function RunSummary({ results, selectedMasterId }: RunSummaryProps): ReactElement {
   const { run, sample, tables } = results;
   const isEditable = sample.status !== 'finalized';
+  const outdatedReason = findRunOutdatedReason(results);
   const searchedMasterCount = run.searchedMasterIds.length;
   const crossDateAgain = {
     label: strings.outdated.action,
@@ -49,18 +59,19 @@ export function RunSummary({ results, selectedMasterId }: RunSummaryProps): Reac
 
   return (
     <>
-      {run.outdated && (
+      {outdatedReason && (
         <Banner
           tone="warning"
           title={strings.outdated.title}
-          message={strings.outdated.message}
+          message={strings.outdated[outdatedReason]}
           action={isEditable ? crossDateAgain : undefined}
         />
       )}
       <DateEstimateCard
         estimate={run.estimate}
         searchedMasterCount={searchedMasterCount}
-        explanation={hasConstantWidths(run.widthsUm) ? strings.constantWidths : undefined}
+        isOutdated={outdatedReason !== null}
+        explanation={getExplanation(run)}
         note={run.method === 'siteChronology' ? strings.groupEstimate : undefined}
         nextSteps={isEditable ? buildNextSteps(results) : []}
         onOpenRing={isEditable && !run.outdated ? openRing : undefined}

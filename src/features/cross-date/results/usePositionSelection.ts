@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
 import type { RunResults } from '@/db/cross-date-repository';
-import { findPosition, type MasterTable } from '@/domain/analyses/master-table';
+import { findPosition, isAcceptedTable, type MasterTable } from '@/domain/analyses/master-table';
 import type { Candidate } from '@/domain/crossdating/types';
+
+import { findRunOutdatedReason } from './outdated-run';
 
 /** rowYear is the row that was tapped last; endYear differs from it after a shift. */
 type Choice = { masterId: string; rowYear: number | null; endYear: number };
@@ -20,18 +22,16 @@ export type PositionSelection = {
 };
 
 /** Only the sample's accepted date or a reliable estimate is selected without a tap. */
-export function usePositionSelection(
-  { run, sample }: RunResults,
-  table: MasterTable,
-): PositionSelection {
+export function usePositionSelection(results: RunResults, table: MasterTable): PositionSelection {
+  const { run, sample } = results;
   const { masterId } = table;
   const { estimate, widthsUm } = run;
   const [lastChoice, setChoice] = useState<Choice | null>(null);
   const choice = lastChoice?.masterId === masterId ? lastChoice : null;
 
-  const isAccepted = table.analysisId !== null && table.analysisId === sample.acceptedAnalysisId;
-  const acceptedEndYear = isAccepted ? sample.datedEndYear : null;
-  const reliableEndYear = estimate.confidence === 'high' ? estimate.endYear : null;
+  const acceptedEndYear = isAcceptedTable(table, sample) ? sample.datedEndYear : null;
+  const isReliable = estimate.confidence === 'high' && findRunOutdatedReason(results) === null;
+  const reliableEndYear = isReliable ? estimate.endYear : null;
   const findAt = (endYear: number | null): Candidate | null =>
     endYear === null ? null : findPosition(table, widthsUm, endYear);
   const selectedPosition = findAt(choice?.endYear ?? acceptedEndYear ?? reliableEndYear);

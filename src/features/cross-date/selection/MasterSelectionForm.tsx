@@ -6,6 +6,7 @@ import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { masterSelectionStrings as strings } from '@/core/i18n/master-selection';
+import { useLargeText } from '@/core/theme/useLargeText';
 import type { CrossDateSetup } from '@/db/cross-date-repository';
 import type { SearchableMaster } from '@/domain/masters/master-search';
 
@@ -21,6 +22,8 @@ export function MasterSelectionForm({ setup, masters }: MasterSelectionFormProps
   const selection = useMasterSelection(masters, setup);
   const { state, start, cancel } = useCrossDating(setup);
   const { selectedMasters, hiddenCount } = selection;
+  const masterCount = selectedMasters.length;
+  const isLargeText = useLargeText();
 
   if (state.status === 'running') {
     return (
@@ -47,9 +50,9 @@ export function MasterSelectionForm({ setup, masters }: MasterSelectionFormProps
           </AppText>
         )}
         <Button
-          icon={Activity}
-          label={strings.start(selectedMasters.length)}
-          disabled={selectedMasters.length === 0}
+          icon={isLargeText ? undefined : Activity}
+          label={strings.start(masterCount)}
+          disabled={masterCount === 0}
           onPress={() => void start(selectedMasters)}
         />
       </ActionBar>

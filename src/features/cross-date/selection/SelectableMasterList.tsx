@@ -13,6 +13,7 @@ import { SpeciesName } from '@/components/records/SpeciesName';
 import { masterSelectionStrings as strings } from '@/core/i18n/master-selection';
 import { SPACING } from '@/core/theme/dimensions';
 import { createThemedStyles } from '@/core/theme/theme';
+import { useLargeText } from '@/core/theme/useLargeText';
 import type { MasterSummary } from '@/domain/masters/master';
 import { formatYearSpan } from '@/domain/years';
 import { useFavorites } from '@/stores/useFavorites';
@@ -36,6 +37,8 @@ type MasterRowProps = {
 const MasterRow = memo(function MasterRow(props: MasterRowProps): ReactElement {
   const { master, scale, isSelected, isFavorite, onToggle } = props;
   const styles = useStyles();
+  const isStacked = useLargeText();
+  const Heading = isStacked ? Column : Row;
   const span = formatYearSpan(master.firstYear, master.lastYear);
   const details = [strings.treeCount(master.treeCount)];
   if (master.origin === 'own') details.push(strings.ownMaster);
@@ -51,15 +54,15 @@ const MasterRow = memo(function MasterRow(props: MasterRowProps): ReactElement {
       <CheckboxMark checked={isSelected} />
       <Column grow gap="xs">
         <Column>
-          <Row>
-            <Row grow gap="xs">
+          <Heading>
+            <Row grow={!isStacked} gap="xs">
               <AppText variant="bodyMedium" numberOfLines={2} style={styles.name}>
                 {master.name}
               </AppText>
               {isFavorite && <Icon icon={Star} size="inline" color="actionFill" filled />}
             </Row>
             <AppText variant="label">{span}</AppText>
-          </Row>
+          </Heading>
           <AppText variant="detail" color="foregroundMuted">
             <SpeciesName species={master.scientificName ?? master.species} />
             {` · ${details.join(' · ')}`}

@@ -6,19 +6,16 @@ import { Button } from '@/components/controls/Button';
 import { FilterChip } from '@/components/controls/Chips';
 import { SearchField } from '@/components/controls/SearchField';
 import { Column, Row } from '@/components/layout/Stack';
-import { commonStrings } from '@/core/i18n/common';
+import { REGION_OPTIONS } from '@/components/records/region-options';
 import { masterSelectionStrings as strings } from '@/core/i18n/master-selection';
 import { SPACING } from '@/core/theme/dimensions';
 import type { CrossDateSetup } from '@/db/cross-date-repository';
 import { getCommonName } from '@/domain/masters/species';
-import { REGIONS } from '@/domain/region';
 
 import { SelectionNotices } from './SelectionNotices';
 import type { MasterSelectionState } from './useMasterSelection';
 
 type SelectionControlsProps = { setup: CrossDateSetup; selection: MasterSelectionState };
-
-const REGION_OPTIONS = REGIONS.map((value) => ({ value, label: commonStrings.regions[value] }));
 
 const getSpeciesLabel = (species: string): string => getCommonName(species) ?? species;
 

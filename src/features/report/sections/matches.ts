@@ -1,6 +1,6 @@
 import { formatPercentage, formatStatistic } from '@/core/i18n/format';
 import { reportStrings } from '@/core/i18n/report';
-import { formatGenus } from '@/core/i18n/site-dating';
+import { formatGenus, siteDatingStrings } from '@/core/i18n/site-dating';
 import { type Incremental, mapIncrementally } from '@/domain/incremental';
 import { formatYear } from '@/domain/years';
 
@@ -33,10 +33,15 @@ function renderMatchCells(match: CitedMatch, citations: Citations): Html {
 }
 
 function renderChronology(chronology: ReportedChronology, citations: Citations): Html {
-  const { genus, memberLabels, matches, isUserJudgement } = chronology;
+  const { genus, memberLabels, matches, isReliable, conflicts } = chronology;
   const title = strings.chronology(formatGenus(genus), memberLabels.length, chronology);
+  const warnings = [
+    ...(isReliable ? [] : [strings.unreliableChronology]),
+    ...conflicts.map((conflict) => siteDatingStrings.group.conflict(conflict.label, conflict)),
+  ];
   return html`<div class="unbroken">
-    <h3>${markUserJudgement(title, isUserJudgement)}</h3>
+    <h3>${title}</h3>
+    ${warnings.length > 0 && html`<p>${warnings.join(' ')}</p>`}
     <table>
       <thead>
         <tr>

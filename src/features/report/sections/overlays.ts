@@ -1,13 +1,10 @@
 import { scaleLinear } from 'd3-scale';
 
-import { buildLinePath, getExtent, getYearTicks } from '@/components/graphics/chart-geometry';
+import { buildLinePath, getYearTicks } from '@/components/graphics/chart-geometry';
 import { formatStatistic } from '@/core/i18n/format';
 import { reportStrings } from '@/core/i18n/report';
 import { STANDARD_COLORS as colors } from '@/core/theme/colors';
-import {
-  BAILLIE_PILCHER_MARGIN,
-  computeBailliePilcherIndices,
-} from '@/domain/crossdating/baillie-pilcher';
+import { buildOverlay } from '@/domain/analyses/overlay';
 import { type Incremental, mapIncrementally } from '@/domain/incremental';
 
 import { type Html, html } from '../html';
@@ -20,26 +17,21 @@ const WIDTH = 672;
 const PLOT_HEIGHT = 58;
 const HEIGHT = PLOT_HEIGHT + 14;
 const TICK_COUNT = 10;
-/** The index of a ring that equals its five-year mean. */
-const NEUTRAL_INDEX = Math.log(100);
-/** A missing ring lies far beyond this distance from NEUTRAL_INDEX, and would flatten both curves. */
-const MAXIMUM_DEVIATION = 1;
 
+/** Shows the years that sample and master share. */
 function renderChart({ timber, acceptance }: ReportedDate): Html {
   const { masterFirstYear, masterIndices } = acceptance;
   const startIndex = masterFirstYear - timber.startYear;
-  const sampleCurve = computeBailliePilcherIndices(
+  const { sample, master, valueRange } = buildOverlay(
     timber.sample.widthsUm.slice(startIndex, startIndex + masterIndices.length),
+    { firstYear: masterFirstYear, indices: masterIndices },
+    masterFirstYear + masterIndices.length - 1,
+    'indices',
   );
-  const masterCurve = computeBailliePilcherIndices(masterIndices);
-  const firstYear = masterFirstYear + BAILLIE_PILCHER_MARGIN;
-  const lastYear = firstYear + masterCurve.length - 1;
-
-  const extremes = [...getExtent(sampleCurve), ...getExtent(masterCurve)];
-  const lowest = Math.max(Math.min(...extremes), NEUTRAL_INDEX - MAXIMUM_DEVIATION);
-  const highest = Math.min(Math.max(...extremes), NEUTRAL_INDEX + MAXIMUM_DEVIATION);
+  const { firstYear } = master;
+  const lastYear = firstYear + master.values.length - 1;
   const xScale = scaleLinear([firstYear, lastYear], [16, WIDTH - 16]);
-  const yScale = scaleLinear([lowest, highest], [PLOT_HEIGHT - 2, 2]).clamp(true);
+  const yScale = scaleLinear(valueRange, [PLOT_HEIGHT - 2, 2]).clamp(true);
   const ticks = getYearTicks(firstYear, lastYear, TICK_COUNT);
   const gridPath = ticks
     .map(({ value }) => `M${xScale(value).toFixed(1)} 0V${PLOT_HEIGHT}`)
@@ -48,12 +40,12 @@ function renderChart({ timber, acceptance }: ReportedDate): Html {
   return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" fill="none" stroke-linejoin="round">
     <path d="${gridPath}M0 ${PLOT_HEIGHT}H${WIDTH}" stroke="${colors.divider}" />
     <path
-      d="${buildLinePath(sampleCurve, firstYear, xScale, yScale)}"
+      d="${buildLinePath(sample.values, firstYear, xScale, yScale)}"
       stroke="${colors.chartSample}"
       stroke-width="1.6"
     />
     <path
-      d="${buildLinePath(masterCurve, firstYear, xScale, yScale)}"
+      d="${buildLinePath(master.values, firstYear, xScale, yScale)}"
       stroke="${colors.chartMaster}"
       stroke-width="0.8"
     />

@@ -2,6 +2,7 @@ import { commonStrings } from '@/core/i18n/common';
 import { formatFellingDate } from '@/core/i18n/felling';
 import { reportStrings } from '@/core/i18n/report';
 import { type Incremental, mapIncrementally } from '@/domain/incremental';
+import { computeLengthUm } from '@/domain/samples/sample';
 import { MICROMETRES_PER_UNIT } from '@/domain/units';
 import { formatYearSpan } from '@/domain/years';
 
@@ -23,8 +24,7 @@ function renderDateCells(date: ReportedDate | null): Html {
 
 function renderRow({ sample, date }: ReportedSample): Html {
   const { sampleId, species, widthsUm, ringCount, pith, barkEdge, sapwoodRingCount } = sample;
-  const meanWidthMm =
-    widthsUm.reduce((sum, width) => sum + width, 0) / ringCount / MICROMETRES_PER_UNIT.mm;
+  const meanWidthMm = computeLengthUm(widthsUm) / ringCount / MICROMETRES_PER_UNIT.mm;
   return html`<tr>
     <th>${sampleId}</th>
     <td class="species">${species}</td>

@@ -6,7 +6,7 @@ import { reportStrings } from '@/core/i18n/report';
 import type { FellingDate } from '@/domain/felling/estimate-felling-date';
 import { getProjectLocation, type Project } from '@/domain/projects/project';
 import { getTotalSpan, type TimberCombination } from '@/domain/site-review/timber';
-import { formatYearSpan } from '@/domain/years';
+import { formatYearSpan, type YearSpan } from '@/domain/years';
 
 import { type Html, html } from '../html';
 import type { Report, ReportedDate, ReportStamp } from '../report';
@@ -43,6 +43,18 @@ function renderFigure(label: string, value: string): Html {
     <div class="label">${label}</div>
     <div class="figure-value">${value}</div>
   </div>`;
+}
+
+/** Marked unless reliable dates alone reach both ends of the span. */
+function renderSpanFigure(dates: ReportedDate[], { startYear, endYear }: YearSpan): Html {
+  const reliableDates = dates.filter(({ acceptance }) => !acceptance.isUserJudgement);
+  const isReliable =
+    reliableDates.some(({ timber }) => timber.startYear === startYear) &&
+    reliableDates.some(({ timber }) => timber.endYear === endYear);
+  return renderFigure(
+    strings.span,
+    markUserJudgement(formatYearSpan(startYear, endYear), !isReliable),
+  );
 }
 
 function getEarliestYear(date: FellingDate): number {
@@ -83,6 +95,7 @@ export function renderSummary({ project, samples, dates, timberSets, combination
     .flatMap((set) => set.timbers).length;
   const sentences = [
     span ? strings.dated(dates.length, samples.length, span) : strings.noneDated(samples.length),
+    dates.length > userJudgementCount && strings.reliable(dates.length - userJudgementCount),
     userJudgementCount > 0 && strings.userJudgements(userJudgementCount),
     floatingCount > 0 && strings.floating(floatingCount),
     combination && describeCombination(combination),
@@ -93,8 +106,7 @@ export function renderSummary({ project, samples, dates, timberSets, combination
       span &&
       html`<div class="figures">
         ${renderFigure(strings.datedCount, strings.fraction(dates.length, samples.length))}
-        ${renderFigure(strings.span, formatYearSpan(span.startYear, span.endYear))}
-        ${renderFellingFigure(dates, combination)}
+        ${renderSpanFigure(dates, span)} ${renderFellingFigure(dates, combination)}
       </div>`
     }
     <p>${sentences.filter(Boolean).join(' ')}</p>

@@ -57,8 +57,9 @@ function* renderMatrix(set: TimberSet): Incremental<Html[]> {
   const timberBlocks = splitIntoBatches(numberedTimbers, BLOCK_SIZE);
   const blocks: Html[] = [];
   for (const [index, rows] of timberBlocks.entries()) {
-    for (const columns of timberBlocks.slice(0, index + 1))
+    for (const columns of timberBlocks.slice(0, index + 1)) {
       blocks.push(yield* renderBlock(rows, columns));
+    }
   }
   const key = html`<p class="key">${reportStrings.matrix.key}</p>`;
   return [
