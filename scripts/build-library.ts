@@ -1,7 +1,7 @@
+import { gzipSync } from 'fflate';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { gzipSync } from 'fflate';
 
 import { parseMasterRecord } from '@/domain/masters/master-record';
 

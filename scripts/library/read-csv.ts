@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { parse } from 'papaparse';
 import * as v from 'valibot';
 

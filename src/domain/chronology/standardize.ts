@@ -1,8 +1,8 @@
 'worklet';
 
-import { computeFlooredLogarithms } from '../crossdating/floored-logarithms';
 import { fitSmoothingSpline } from './smoothing-spline';
 import type { DatedSeries, StandardizedSeries } from './types';
+import { computeFlooredLogarithms } from '../crossdating/floored-logarithms';
 
 const SPLINE_CUTOFF_YEARS = 50;
 

@@ -1,5 +1,6 @@
 'worklet';
 
+import type { SignalMean } from './signal-mean';
 import { computeVarianceInflation } from '../crossdating/autocorrelation';
 import {
   capCorrelation,
@@ -7,7 +8,6 @@ import {
   MIN_SQUARED_DEVIATION,
 } from '../crossdating/correlation';
 import { MIN_OVERLAP_YEARS } from '../crossdating/overlap';
-import type { SignalMean } from './signal-mean';
 
 /** The standard deviation of the true Fisher z of a match around its expected value. */
 const MATCH_Z_DEVIATION = 0.14;

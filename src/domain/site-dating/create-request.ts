@@ -1,8 +1,8 @@
+import type { SiteDatingRequest, SiteSample } from './types';
 import { selectDefaultMasters } from '../masters/default-selection';
 import type { Master, MasterSummary } from '../masters/master';
 import { getGenusKey, resolveGenus } from '../masters/species';
 import { getProjectLocation, type Project } from '../projects/project';
-import type { SiteDatingRequest, SiteSample } from './types';
 
 type SiteDatingInput = {
   project: Pick<Project, 'region' | 'lat' | 'lon'>;

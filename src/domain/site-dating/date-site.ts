@@ -1,8 +1,5 @@
 'worklet';
 
-import { createDateEstimator } from '../crossdating/estimate-date';
-import type { PreparedMaster } from '../crossdating/prepare-master';
-import type { DateEstimate, ProgressMonitor } from '../crossdating/types';
 import { type Cluster, createSingleton, sharesSample } from './cluster';
 import { describeGroup, findConflict } from './describe-group';
 import { formGroups } from './form-groups';
@@ -15,6 +12,9 @@ import type {
   SiteDatingResult,
   UngroupedSample,
 } from './types';
+import { createDateEstimator } from '../crossdating/estimate-date';
+import type { PreparedMaster } from '../crossdating/prepare-master';
+import type { DateEstimate, ProgressMonitor } from '../crossdating/types';
 
 const UNGROUPED_MATCH_COUNT = 5;
 

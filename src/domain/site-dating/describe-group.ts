@@ -1,8 +1,5 @@
 'worklet';
 
-import { averageTrees, standardizeTree } from '../chronology/build-chronologies';
-import { rankMasters } from '../crossdating/master-ranking';
-import { computePositionStatistics } from '../crossdating/position-statistics';
 import { type Cluster, getEndYear, getSpan } from './cluster';
 import type { MatchedCluster } from './form-groups';
 import { resolveGroupDate } from './group-date';
@@ -10,6 +7,9 @@ import { createMasterMatches, type LibrarySearch, placeReferenceMasters } from '
 import { proposeMemberDate } from './member-proposal';
 import { assessMembers } from './membership';
 import type { DateConflict, GroupMember, SampleProposal, SiteGroup } from './types';
+import { averageTrees, standardizeTree } from '../chronology/build-chronologies';
+import { rankMasters } from '../crossdating/master-ranking';
+import { computePositionStatistics } from '../crossdating/position-statistics';
 
 const GROUP_MATCH_COUNT = 10;
 

@@ -1,7 +1,7 @@
 'worklet';
 
-import type { DateEstimate } from '../crossdating/types';
 import type { AcceptedDate, SiteGroup } from './types';
+import type { DateEstimate } from '../crossdating/types';
 
 /** The last year of the group that a dated member implies. */
 export type Anchor = AcceptedDate & { isFitReliable: boolean };

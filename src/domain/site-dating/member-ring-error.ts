@@ -1,11 +1,11 @@
 'worklet';
 
+import { compareAtShift, computeLogRatio } from './alignment';
+import type { SignalMean } from './signal-mean';
 import { computeVarianceInflation } from '../crossdating/autocorrelation';
 import { capCorrelation } from '../crossdating/correlation';
 import { computePrefixSums } from '../crossdating/prefix-sums';
 import type { ErrorHypothesis } from '../crossdating/ring-errors';
-import { compareAtShift, computeLogRatio } from './alignment';
-import type { SignalMean } from './signal-mean';
 
 /** How much likelier the series must be with one ring error, anywhere, than without. */
 const MIN_BAYES_FACTOR = 10;

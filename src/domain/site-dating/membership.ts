@@ -1,7 +1,5 @@
 'worklet';
 
-import { MIN_OVERLAP_YEARS } from '../crossdating/overlap';
-import type { ErrorHypothesis } from '../crossdating/ring-errors';
 import { compareAtShift, findAlignment } from './alignment';
 import {
   type Cluster,
@@ -14,6 +12,8 @@ import {
 } from './cluster';
 import { detectMemberRingError } from './member-ring-error';
 import { averageSignals, type SignalMean } from './signal-mean';
+import { MIN_OVERLAP_YEARS } from '../crossdating/overlap';
+import type { ErrorHypothesis } from '../crossdating/ring-errors';
 
 /** Alignment scores. Below the first a sample stays out; from the second it shares a "high". */
 const MIN_MEMBER_SCORE = 0.5;

@@ -1,9 +1,9 @@
 'worklet';
 
+import type { SiteGroup, SiteSample, TMatrix, UngroupedSample } from './types';
 import { computeBailliePilcherIndices, getPairCount } from '../crossdating/baillie-pilcher';
 import { computeCorrelation, computeTValue } from '../crossdating/correlation';
 import { computeOverlap, MIN_OVERLAP_YEARS } from '../crossdating/overlap';
-import type { SiteGroup, SiteSample, TMatrix, UngroupedSample } from './types';
 
 /** Two positions are comparable when they are on the same scale: the calendar or one group. */
 type Position = { sampleId: string; scale: 'calendar' | SiteGroup | null; endYear: number };
