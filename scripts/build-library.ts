@@ -2,7 +2,6 @@ import { gzipSync } from 'fflate';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-
 import { parseMasterRecord } from '@/domain/masters/master-record';
 
 import { detectDatingShift } from './library/dating-shift';
