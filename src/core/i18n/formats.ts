@@ -48,6 +48,8 @@ const parseMessages: Messages<ParseError | ParseWarning> = {
   binaryFile: ({ kind }) => binaryFileMessages[kind],
   unknownFormat: () =>
     'No ring widths were recognized. Latewood reads Tucson, Heidelberg, CooRecorder, WinDENDRO, TRiDaS, Sheffield and CSV files.',
+  unsupportedFormat: ({ formatName }) =>
+    `This looks like the ${formatName} format, which Latewood does not read. Export or convert the file to Tucson, Heidelberg or CSV.`,
   noSeries: () => 'The file holds no ring-width series. Export total ring widths and try again.',
   tooManySeries: () =>
     `The file holds more than ${formatInteger(MAXIMUM_SERIES_COUNT)} series. Split it into smaller files.`,
@@ -85,6 +87,8 @@ const parseMessages: Messages<ParseError | ParseWarning> = {
   unexpectedCell: ({ token }) =>
     `${quoteText(token)} stands in a column without a heading. Add the heading, or use semicolons between columns if the numbers have decimal commas.`,
   missingSeriesId: () => 'This row has no series ID. Fill in the ID on every row.',
+  multipleTables: () =>
+    'Another table with its own years starts here. Give all series one column of years, or save each table as its own file.',
   notYearColumn: ({ token }) =>
     `The first column (${quoteText(token)}, …) does not count years or rings. Add a column of years or ring numbers before the widths.`,
   leadingCountOrYear: ({ token }) =>
@@ -100,6 +104,8 @@ const parseMessages: Messages<ParseError | ParseWarning> = {
     '999 inside the series was read as a gap. If the ring really is 9.99 mm wide, write 998.',
   missingTerminator: () =>
     'The series has no end marker, so the file may be cut short. Check the last rings and choose the unit.',
+  lastWidth999: () =>
+    'The last value, 999, was read as a ring. If it only marks the end of the series, remove it, or the end year will be one too late.',
   digitAfterLastColumn: () =>
     'A digit follows the tenth width directly and was ignored. Check that width.',
   duplicateId: ({ proposedId, isCopy }) =>
@@ -118,6 +124,8 @@ const parseMessages: Messages<ParseError | ParseWarning> = {
   headerUsedAsId: () =>
     'This line was read as the name of the series. If it is a width, correct it in the file.',
   assumedUnit: () => 'The file states no unit, so 0.01 mm was assumed. Check the mean width.',
+  assumedDecimalMark: ({ token }) =>
+    `${quoteText(token)} was read as a decimal. If the file has micrometres with thousands separators, choose mm as the unit.`,
   unknownUnit: ({ token }) => `The unit ${quoteText(token)} is not known. Choose the unit.`,
   ignoredHeaderField: ({ field, token }) =>
     `${field} is ${quoteText(token)}, which is not a whole number, and was ignored.`,
@@ -126,6 +134,8 @@ const parseMessages: Messages<ParseError | ParseWarning> = {
   unpairedGapPoint: () =>
     'This gap point has no partner, so the stretch to the next point was left out. Check that ring.',
   pointsAfterLastBoundary: () => 'Points after the last ring boundary were ignored.',
+  pointOutOfOrder: () =>
+    'The path turns back at this point, so the widths around it may be wrong. Check the order of the points in CooRecorder.',
   chronologyTable: () =>
     'This looks like a chronology, not the widths of single timbers. Choose only the columns that you need.',
   reversedRows: () => 'The file lists the youngest ring first, so its order was reversed.',

@@ -14,6 +14,7 @@ export type ParseError = ProblemLocation &
     | { code: 'fileTooLarge' }
     | { code: 'binaryFile'; kind: BinaryFileKind }
     | { code: 'unknownFormat' }
+    | { code: 'unsupportedFormat'; formatName: string }
     | { code: 'noSeries' }
     | { code: 'tooManySeries' }
     | { code: 'tooManyRings'; ringCount: number }
@@ -38,6 +39,7 @@ export type ParseError = ProblemLocation &
     | { code: 'unclosedQuote' }
     | { code: 'unexpectedCell'; token: string }
     | { code: 'missingSeriesId' }
+    | { code: 'multipleTables' }
     | { code: 'notYearColumn'; token: string }
   );
 
@@ -47,6 +49,8 @@ export type ParseWarning = ProblemLocation &
     | { code: 'skippedYears'; firstYear: number; lastYear: number }
     | { code: 'gapMarker999' }
     | { code: 'missingTerminator' }
+    | { code: 'lastWidth999' }
+    | { code: 'assumedDecimalMark'; token: string }
     | { code: 'digitAfterLastColumn' }
     | { code: 'duplicateId'; proposedId: string; isCopy: boolean }
     | { code: 'zeroRun'; zeroCount: number }
@@ -62,6 +66,11 @@ export type ParseWarning = ProblemLocation &
     | { code: 'conflictingYears' }
     | { code: 'unpairedGapPoint' }
     | { code: 'pointsAfterLastBoundary' }
+    | { code: 'pointOutOfOrder' }
     | { code: 'chronologyTable' }
     | { code: 'reversedRows' }
   );
+
+export function createSkippedTextWarning(token: string, lineNumber: number): ParseWarning {
+  return { code: 'skippedText', token, lineNumber, seriesId: null };
+}

@@ -14,6 +14,7 @@ import { tucsonReader } from './readers/tucson/tucson';
 import { winDendroReader } from './readers/windendro';
 import { splitSourceLines } from './source-lines';
 import type { FileFormat, FormatReader, ParseOptions, ParseResult } from './types';
+import { findUnsupportedFormatName } from './unsupported-formats';
 import { validateSeries } from './validate-series';
 
 /** In the order of detection: the formats with a signature come first. */
@@ -68,6 +69,11 @@ function* parseText(
 
   const firstLines = lines.slice(0, DETECTION_LINE_COUNT);
   const reader = READERS.find((candidate) => candidate.matchesContent(firstLines));
+  const hasNoSignature = !reader || reader === delimitedTextReader;
+  const formatName = hasNoSignature ? findUnsupportedFormatName(lines) : null;
+  if (formatName) {
+    return createResult(null, [{ code: 'unsupportedFormat', formatName, ...WHOLE_FILE }]);
+  }
   if (!reader) return createResult(null, [{ code: 'unknownFormat', ...WHOLE_FILE }]);
 
   const result = createResult(reader.format, []);

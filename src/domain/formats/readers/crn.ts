@@ -2,7 +2,7 @@ import type { Incremental } from '../../incremental';
 import { createSeries } from '../create-series';
 import { isYieldPoint } from '../source-lines';
 import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../types';
-import { parseIntegerField } from './numbers';
+import { convertNegativeToGap, parseIntegerField } from './numbers';
 
 const GROUPS_START_INDEX = 10;
 const GROUPS_END_INDEX = 80;
@@ -87,7 +87,7 @@ function parseGroup(field: string): Group | null {
   if (index === NO_VALUE) return { index: null, sampleDepth: 0 };
   const sampleDepth = parseIntegerField(field, INDEX_WIDTH, GROUP_WIDTH);
   if (index === null || sampleDepth === null) return null;
-  return { index: index < 0 ? null : index, sampleDepth };
+  return { index: convertNegativeToGap(index), sampleDepth };
 }
 
 function readChronology(lines: DataLine[], result: ParseResult): void {

@@ -50,3 +50,8 @@ export function parseSapwoodRingCount(token: string | undefined): number | null 
   const ringCount = parseInteger(token ?? '');
   return ringCount !== null && ringCount > 0 ? ringCount : null;
 }
+
+/** In every format, a negative value marks a year without a measurement. */
+export function convertNegativeToGap(value: number): number | null {
+  return value < 0 ? null : value;
+}

@@ -1,7 +1,7 @@
 import type { Incremental } from '../../incremental';
 import { MAXIMUM_RING_COUNT } from '../../samples/sample';
 import { createSeries } from '../create-series';
-import { type ParseError, WHOLE_FILE } from '../problems';
+import { createSkippedTextWarning, type ParseError, WHOLE_FILE } from '../problems';
 import { isYieldPoint } from '../source-lines';
 import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../types';
 import { getCybisFirstYear, hasCybisSignature } from './cybis-header';
@@ -12,6 +12,8 @@ const POINT = String.raw`${COORDINATE}\s*,\s*${COORDINATE}`;
 const MARK_PATTERN = new RegExp(String.raw`^\s*(D?)\s*${POINT}(?:\s+${POINT})?\s*(#.*)?$`, 'i');
 const SCALE_PATTERN = /^\s*SCALE\s+(\S+)/i;
 const UNIT_PATTERN = /^\s*#All coordinates in (.*)/i;
+/** A turn of more than 120° is a reversal; a radius that follows curved rays turns less. */
+const REVERSAL_COSINE = -0.5;
 
 type Point = { x: number; y: number };
 
@@ -45,7 +47,7 @@ function* readSeries({ lines, fileName }: SourceFile, result: ParseResult): Incr
     } else if (/^\s*#/.test(token) || SCALE_PATTERN.test(token)) {
       headerLines.push(line);
     } else if (headerLines.length === 0) {
-      result.warnings.push({ code: 'skippedText', token, lineNumber, seriesId: null });
+      result.warnings.push(createSkippedTextWarning(token, lineNumber));
     } else {
       result.errors.push({ code: 'invalidCoordinate', token, lineNumber, seriesId: null });
       return;
@@ -58,6 +60,9 @@ function* readSeries({ lines, fileName }: SourceFile, result: ParseResult): Incr
     return;
   }
   const values = measureRings(marks, result).reverse();
+  for (const { lineNumber } of findReversals(marks)) {
+    result.warnings.push({ code: 'pointOutOfOrder', lineNumber, seriesId: null });
+  }
   result.series.push(
     createSeries({
       id: fileName?.replace(/\.[^.]*$/, '') || null,
@@ -129,6 +134,20 @@ function measureRings(marks: Mark[], result: ParseResult): number[] {
     result.warnings.push({ code: 'pointsAfterLastBoundary', lineNumber, seriesId: null });
   }
   return widths;
+}
+
+/** Returns the boundaries after which the path runs backwards, as it does around a misordered point. */
+function findReversals(marks: Mark[]): Mark[] {
+  const boundaries = marks.filter((mark) => mark.kind === 'boundary');
+  return boundaries.filter(({ arrival, departure }, index) => {
+    const from = boundaries[index - 1]?.departure;
+    const to = boundaries[index + 1]?.arrival;
+    if (!from || !to) return false;
+    const dotProduct =
+      (arrival.x - from.x) * (to.x - departure.x) + (arrival.y - from.y) * (to.y - departure.y);
+    const lengthProduct = computeDistance(from, arrival) * computeDistance(departure, to);
+    return dotProduct < REVERSAL_COSINE * lengthProduct;
+  });
 }
 
 function computeDistance(from: Point, to: Point): number {

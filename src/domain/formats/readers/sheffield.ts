@@ -3,7 +3,7 @@ import { createSeries } from '../create-series';
 import type { ParseError } from '../problems';
 import { isYieldPoint } from '../source-lines';
 import type { FormatReader, ParsedSeries, ParseResult, SourceFile, SourceLine } from '../types';
-import { parseInteger, parseSapwoodRingCount } from './numbers';
+import { convertNegativeToGap, parseInteger, parseSapwoodRingCount } from './numbers';
 
 /** 1-based position of each item in the header. */
 const ITEM_NUMBERS = {
@@ -85,7 +85,7 @@ function* readWidths(
     const width = parseInteger(token);
     if (width === null && (index >= expectedCount || /^[HRF]$/i.test(token))) break;
     if (width === null) return { code: 'invalidWidth', token, lineNumber, seriesId };
-    widths.push(width < 0 ? null : width);
+    widths.push(convertNegativeToGap(width));
   }
   if (widths.length === expectedCount) return widths;
   const lineNumber = header[ITEM_NUMBERS.ringCount - 1]?.lineNumber ?? null;

@@ -1,5 +1,6 @@
 import { MICROMETRES_PER_UNIT, WIDTH_UNITS } from '../../units';
-import type { ParsedSeries } from '../types';
+import type { ProblemLocation } from '../problems';
+import type { ParsedSeries, ParseResult } from '../types';
 
 const MILLIMETRE = String.raw`(?:mm|millimet(?:er|re)s?)`;
 /** U+FFFD is what remains of a Windows-1252 "µ". */
@@ -22,6 +23,19 @@ export function parseUnitName(rawName: string): number | null {
   if (denominator) return 1000 / Number(denominator);
   const decimals = /^0[.,](\d+)/.exec(name)?.[1] ?? '';
   return 1000 / 10 ** decimals.length;
+}
+
+/** Like parseUnitName, and warns about a name that is neither known nor empty. */
+export function readUnitName(
+  token: string,
+  location: ProblemLocation,
+  result: ParseResult,
+): number | null {
+  const micrometresPerUnit = parseUnitName(token);
+  if (token !== '' && micrometresPerUnit === null) {
+    result.warnings.push({ code: 'unknownUnit', token, ...location });
+  }
+  return micrometresPerUnit;
 }
 
 /** Values in a unit that the app does not offer, such as cm, are scaled to micrometres. */

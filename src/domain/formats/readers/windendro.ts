@@ -1,7 +1,7 @@
 import type { Incremental } from '../../incremental';
 import { createSeries } from '../create-series';
 import type { FormatReader, ParseResult, SourceFile } from '../types';
-import { parseDecimal, parseInteger } from './numbers';
+import { convertNegativeToGap, parseDecimal, parseInteger } from './numbers';
 import { getCell, hasNumber, parseRows, type Row } from './table/rows';
 import { reportSkippedRows } from './table/table';
 
@@ -97,6 +97,6 @@ function readWidths(
     result.errors.push({ code: 'invalidWidth', token, ...location });
     return null;
   }
-  const widths = numbers.map((width) => (width !== null && width >= 0 ? width : null));
+  const widths = numbers.filter((width) => width !== null).map(convertNegativeToGap);
   return isBarkFirst ? widths.reverse() : widths;
 }

@@ -17,6 +17,8 @@ describe('single column', () => {
     ['a comment between values', '1.25 / # crack / 0.5 / 2'],
     ['a column of notes', 'width,note / 1.25,pith / 0.5, / 2,'],
     ['a footer', '1.25 / 0.5 / 2 / Measured by AB'],
+    ['a separator directive', 'sep=, / 1.25 / 0.5 / 2'],
+    ['a code fence', '```csv / 1.25 / 0.5 / 2 / ```'],
   ])('reads %s', (_, text) => {
     expect(parseTable(text)).toMatchObject({
       series: [{ id: null, values: [1.25, 0.5, 2], unit: null, firstYear: null }],
@@ -27,6 +29,33 @@ describe('single column', () => {
 
   test('reads widths that were pasted on one line', () => {
     expect(getValues(parseTable('5 3 8 2 9 4 7 1 6 5'))).toEqual([[5, 3, 8, 2, 9, 4, 7, 1, 6, 5]]);
+  });
+
+  test('reads widths with decimal commas that were pasted on one line', () => {
+    expect(getValues(parseTable('0,5 3,1 0,8 2,2 0,9 4,5 0,7 1,5 0,6 0,5'))).toEqual([
+      [0.5, 3.1, 0.8, 2.2, 0.9, 4.5, 0.7, 1.5, 0.6, 0.5],
+    ]);
+  });
+
+  test.each(['OAK1', '01A', 'Core 12', 'Ring widths / OAK1'])('takes %j for a name', (header) => {
+    expect(parseTable(`${header} / 5 / 3 / 8`)).toMatchObject({
+      series: [{ values: [5, 3, 8] }],
+      errors: [],
+    });
+  });
+
+  test.each(['inf', 'about 120', '<0.1', '120?', 'O.5', '1O5', '1..2', '1 060', '１２０'])(
+    'does not take the first value %j for a name',
+    (token) => {
+      expect(parseTable(`${token} / 120 / 95 / 140`)).toMatchObject({
+        series: [],
+        errors: [{ code: 'invalidWidth', token, lineNumber: 1 }],
+      });
+    },
+  );
+
+  test('warns that a last value of 999 may be a terminator', () => {
+    expect(getWarningCodes(parseTable('120 / 95 / 999'))).toEqual(['lastWidth999']);
   });
 
   test('keeps NA between widths as a gap', () => {
@@ -52,6 +81,9 @@ describe('single column', () => {
     ['text between values', '1.5 / two / 3 / 4', 'invalidWidth', 2],
     ['a mistyped first value', '1.5x / 2 / 3', 'invalidWidth', 1],
     ['a spreadsheet error as first value', 'width / #DIV/0! / 2 / 3', 'invalidWidth', 2],
+    ['text between the header and the widths', 'width / cracked / 2 / 3', 'invalidWidth', 2],
+    ['a word as last value', '1.5 / 2 / 3 / cracked', 'invalidWidth', 4],
+    ['thousands separators in every µm width', 'width (µm) / 1,234 / 3,060', 'ambiguousNumber', 2],
     ['a Belfast ring count', 'Q1234 / 3 / 120 / 130 / 110', 'leadingCountOrYear', 2],
     ['a TRIMS year', 'name=AB / 1850 / 120 / 130 / 999', 'leadingCountOrYear', 2],
     ['a year above the widths', `1850${' / 1.5'.repeat(30)}`, 'leadingCountOrYear', 1],
@@ -83,6 +115,7 @@ describe('two columns', () => {
     ['row numbers', '"","year","width" / "1",1,1.25 / "2",2,0.5 / "3",3,2'],
     ['a column of notes', 'year,width,note / 1,1.25,pith / 2,0.5, / 3,2,'],
     ['earlywood and latewood', 'year,width,Earlywood / 1,1.25,1 / 2,0.5,0.2 / 3,2,1'],
+    ['other variables', 'year,LW,width,cumulative / 1,1,1.25,1.25 / 2,0.2,0.5,1.75 / 3,1,2,3.75'],
     ['a summary row', 'year,width / 1,1.25 / 2,0.5 / 3,2 / Mean,1.25'],
     ['years with decimals', '1.0,1.25 / 2.0,5e-1 / 3.0,2'],
   ])('reads %s', (_, text) => {
@@ -115,6 +148,13 @@ describe('two columns', () => {
     expect(getValues(parseTable('1,5 / 2,-999 / 3,6 / 5,7'))).toEqual([[5, null, 6, null, 7]]);
   });
 
+  test('warns when every width could have a thousands separator', () => {
+    expect(parseTable('year;width / 1;2.060 / 2;1.340')).toMatchObject({
+      series: [{ values: [2.06, 1.34] }],
+      warnings: [{ code: 'assumedDecimalMark', token: '2.060' }],
+    });
+  });
+
   test('counts years BP backwards', () => {
     expect(parseTable('age_BP,width / 10,5 / 11,6').series).toMatchObject([
       { firstYear: 1939, values: [6, 5] },
@@ -129,6 +169,15 @@ describe('two columns', () => {
     ['unquoted decimal commas', 'year,width / 1,1,25 / 2,0,5', 'unexpectedCell', 2],
     ['a table of other data', 'core,offset / 1A,79 / 1B,92', 'notYearColumn', 2],
     ['widths without years', 'A;B / 120;95 / 87;110 / 140;99', 'notYearColumn', 2],
+    ['two named columns of integers', 'count,age / 6,27 / 6,23 / 9,40', 'notYearColumn', 2],
+    ['spaces as thousands separators', 'year;A / 1;1 060 / 2;2 040', 'invalidWidth', 2],
+    ['units in the cells', 'year,A / 1,1.5 mm / 2,0.5 mm', 'invalidWidth', 2],
+    [
+      'several widths on each line',
+      '73 301 274 / 112 95 140 / 203 331 152 / 105 104',
+      'notYearColumn',
+      1,
+    ],
     ['an unclosed quote', 'year,width / 1,5 / 2,"6 / 3,7', 'unclosedQuote', 3],
   ])('rejects %s', (_, text, code, lineNumber) => {
     expect(parseTable(text)).toMatchObject({ series: [], errors: [{ code, lineNumber }] });
@@ -143,6 +192,12 @@ describe('several series', () => {
     ['wide with short rows', 'Year,A,B / 1950,1 / 1951,5,4 / 1952,3,6'],
     ['wide without a corner cell', 'A B / 1950 1 NA / 1951 5 4 / 1952 3 6'],
     ['transposed', 'site,core,1950,1951,1952 / X,A,1,5,3 / X,B,NA,4,6'],
+    ['wide with a repeated header', 'Year,A,B / 1950,1, / 1951,5,4 / Year,A,B / 1952,3,6'],
+    [
+      'wide with a repeated year column',
+      'Year,A,Year,B / 1950,1,, / 1951,5,1951,4 / 1952,3,1952,6',
+    ],
+    ['transposed with a total', 'core,1950,1951,1952 / A,1,5,3 / B,,4,6 / Total,1,9,9'],
     ['transposed by R', 'core,X1950,X1951,X1952 / A,1,5,3 / B,NA,4,6'],
     ['long and unsorted', 'id,year,width / A,1952,3 / B,1951,4 / A,1950,1 / B,1952,6 / A,1951,5'],
     ['long without a header', 'A,1950,1 / A,1951,5 / A,1952,3 / B,1951,4 / B,1952,6'],
@@ -227,6 +282,14 @@ describe('several series', () => {
       'ambiguousWidthColumn',
     ],
     ['a long table without an ID', 'id,year,width / A,1,5 / ,2,7', 'missingSeriesId'],
+    ['tables below each other', 'year,A / 1,5 / 2,6 / year,B / 3,7 / 4,8', 'multipleTables'],
+    ['tables beside each other', 'year,A,year,B / 1,5,11,7 / 2,6,12,8', 'multipleTables'],
+    ['a transposed header without rows', 'core,1,2,3,4,5,6,7,8,9,10', 'notYearColumn'],
+    [
+      'decades under the digits 0 to 9',
+      'decade,0,1,2,3,4,5,6,7,8,9 / 1950,5,3,8,2,9,4,7,1,6,5 / 1960,4,7,1,6,5,5,3,8,2,9',
+      'notYearColumn',
+    ],
     ['a decade on each row', 'year,a,b / 1950,5,6 / 1960,7,8 / 1970,7,8', 'notYearColumn'],
   ])('rejects %s', (_, text, code) => {
     expect(parseTable(text)).toMatchObject({ series: [], errors: [{ code }] });

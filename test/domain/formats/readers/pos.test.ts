@@ -32,6 +32,16 @@ test.each([
   expect(parsePoints(lines)).toMatchObject({ series: [{ values: [1] }], warnings: [{ code }] });
 });
 
+test('warns where the path turns back', () => {
+  expect(parsePoints(['0,0', '1,0', '3,0', '2,0']).warnings).toEqual([
+    { code: 'pointOutOfOrder', lineNumber: 6, seriesId: null },
+  ]);
+});
+
+test('accepts a path that turns by a right angle', () => {
+  expect(parsePoints(['0,0', '1,0', '1,2']).warnings).toEqual([]);
+});
+
 test.each([
   ['tooFewBoundaries', ['0,0']],
   ['invalidCoordinate', ['0,0', '1,x', '2,0']],

@@ -35,6 +35,15 @@ test('takes the species and the completeness from the enclosing timber', () => {
   ]);
 });
 
+test.each(['Ring width', 'total ring width', 'tree-ring width'])(
+  'reads the variable %j',
+  (name) => {
+    expect(getValues(parseSeries(createTridasValues('millimetres', [1, 2], name)))).toEqual([
+      [1, 2],
+    ]);
+  },
+);
+
 test('matches names whatever the prefix', () => {
   const lines = createTridasLines([createSeriesXml(WIDTHS)]).map((line) =>
     line.replace(/<(\/?)/g, '<$1t:').replace('xmlns', 'xmlns:t'),

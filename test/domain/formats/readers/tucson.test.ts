@@ -6,7 +6,7 @@ import {
 } from '@test/support/series-files';
 
 const DECADE = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
-const SOUND_RECORD = createLine('B', 1990, [7, 8, 999]);
+const VALID_RECORD = createLine('B', 1990, [7, 8, 999]);
 
 describe('lines', () => {
   test('skips headers, comments and notes, however many', () => {
@@ -26,7 +26,7 @@ describe('lines', () => {
   });
 
   test('does not take a title with numbers for a series', () => {
-    expect(getValues(parseLines(['Plot 12 2019', SOUND_RECORD]))).toEqual([[7, 8]]);
+    expect(getValues(parseLines(['Plot 12 2019', VALID_RECORD]))).toEqual([[7, 8]]);
   });
 
   test.each(['12345678', 'SP #1 a', 'abc'])('cuts the ID %j by column', (id) => {
@@ -80,7 +80,7 @@ describe('lines', () => {
 
 describe('terminators', () => {
   test('takes the unit from each record', () => {
-    const { series } = parseLines([createLine('A', 1990, [5, -9999]), SOUND_RECORD]);
+    const { series } = parseLines([createLine('A', 1990, [5, -9999]), VALID_RECORD]);
 
     expect(series.map(({ unit }) => unit)).toEqual(['µm', '0.01mm']);
   });
@@ -157,7 +157,7 @@ describe('repeated IDs', () => {
     [true, [7, 8, 999]],
     [false, [7, 9, 999]],
   ])('proposes a suffix for an overlapping record (copy: %s)', (isCopy, values) => {
-    expect(parseLines([SOUND_RECORD, createLine('B', 1990, values)])).toMatchObject({
+    expect(parseLines([VALID_RECORD, createLine('B', 1990, values)])).toMatchObject({
       series: [
         { id: 'B', proposedId: 'B' },
         { id: 'B', proposedId: 'B_2' },
@@ -167,7 +167,7 @@ describe('repeated IDs', () => {
   });
 
   test('joins a misplaced first line to its record', () => {
-    const lines = [createLine('A', 1998, [5, 6]), SOUND_RECORD, createLine('A', 2000, [7, 999])];
+    const lines = [createLine('A', 1998, [5, 6]), VALID_RECORD, createLine('A', 2000, [7, 999])];
 
     expect(getValues(parseLines(lines))).toEqual([
       [5, 6, 7],
@@ -176,7 +176,7 @@ describe('repeated IDs', () => {
   });
 
   test('reports and drops an unterminated repeat', () => {
-    expect(parseLines([createLine('B', 1990, [7, 8]), SOUND_RECORD])).toMatchObject({
+    expect(parseLines([createLine('B', 1990, [7, 8]), VALID_RECORD])).toMatchObject({
       series: [{ values: [7, 8] }],
       errors: [{ code: 'unterminatedDuplicate', lineNumber: 1 }],
     });
@@ -194,7 +194,7 @@ describe('a faulty series is reported and does not block the others', () => {
     ['a backward step', createLine('A', 1998, [5, 6, 7]), 'unexpectedYear', 2],
     ['too few values off the grid', 'A       1997  5 6', 'unexpectedYear', 2],
   ])('%s', (_, firstLine, code, lineNumber) => {
-    expect(parseLines([firstLine, lastLine, SOUND_RECORD])).toMatchObject({
+    expect(parseLines([firstLine, lastLine, VALID_RECORD])).toMatchObject({
       series: [{ id: 'B' }],
       errors: [{ code, lineNumber, seriesId: 'A' }],
     });

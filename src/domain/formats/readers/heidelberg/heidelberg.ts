@@ -1,11 +1,11 @@
 import type { Incremental } from '../../../incremental';
-import { MICROMETRES_PER_UNIT } from '../../../units';
 import { createSeries } from '../../create-series';
-import { type ProblemLocation, WHOLE_FILE } from '../../problems';
+import { createSkippedTextWarning, type ProblemLocation, WHOLE_FILE } from '../../problems';
 import { isYieldPoint } from '../../source-lines';
 import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
-import { parseDecimal } from '../numbers';
-import { applyUnit, parseUnitName } from '../unit-names';
+import { convertNegativeToGap, parseDecimal } from '../numbers';
+import { applyUnit, readUnitName } from '../unit-names';
+import { isRingWidthVariable } from '../variable-names';
 import {
   addHeaderField,
   findHeaderWarnings,
@@ -18,6 +18,7 @@ import {
 
 const HEADER_PATTERN = /^\s*HEADER\s*:\s*$/i;
 const DATA_PATTERN = /^\s*DATA\s*:(.*)$/i;
+const DEFAULT_UNIT_NAME = '1/100 mm';
 
 /** The width comes first in each group, and the sample depth second. */
 const NUMBERS_PER_RING = new Map([
@@ -66,7 +67,7 @@ function* splitBlocks(lines: SourceLine[], result: ParseResult): Incremental<Blo
       block = { lineNumber, header: new Map(), kind: null, dataLines: [] };
       blocks.push(block);
     } else if (!block) {
-      result.warnings.push({ code: 'skippedText', token: text, lineNumber, seriesId: null });
+      result.warnings.push(createSkippedTextWarning(text, lineNumber));
     } else if (block.kind) {
       block.dataLines.push(line);
     } else {
@@ -79,7 +80,7 @@ function* splitBlocks(lines: SourceLine[], result: ParseResult): Incremental<Blo
 }
 
 function holdsRingWidths(header: Header): boolean {
-  return /^(ring ?widths?)?$/i.test(getField(header, 'DataType'));
+  return !header.has('datatype') || isRingWidthVariable(getField(header, 'DataType'));
 }
 
 function* readBlock(block: Block, result: ParseResult): Incremental<void> {
@@ -98,13 +99,14 @@ function* readBlock(block: Block, result: ParseResult): Incremental<void> {
 
   const getGroupEntries = (offset: number) =>
     ringNumbers.filter((_, index) => index % groupSize === offset);
-  const widths = getGroupEntries(0).map((width) => (width < 0 ? null : width));
+  const widths = getGroupEntries(0).map(convertNegativeToGap);
+  const unitName = getField(header, 'Unit') || DEFAULT_UNIT_NAME;
   result.warnings.push(...findHeaderWarnings(header, widths.length, location));
   result.series.push(
     createSeries({
       id: location.seriesId,
       lineNumber,
-      ...applyUnit(widths, getMicrometresPerUnit(header, location, result)),
+      ...applyUnit(widths, readUnitName(unitName, location, result)),
       ...getMetadata(header, widths.length),
       isChronology: groupSize > 1,
       sampleDepth: groupSize > 1 ? getGroupEntries(1) : null,
@@ -133,9 +135,11 @@ function* readNumbers(
   result: ParseResult,
 ): Incremental<number[] | null> {
   const numbers: number[] = [];
+  // A line holds 16 fields of 5 columns in a Chrono block, and else 10 fields of 6.
+  const fieldWidth = groupSize === 4 ? 5 : 6;
   for (const [index, { text, lineNumber }] of block.dataLines.entries()) {
     if (isYieldPoint(index)) yield;
-    for (const token of splitFields(text, groupSize === 4 ? 5 : 6)) {
+    for (const token of splitFields(text, fieldWidth)) {
       const value = parseDecimal(token);
       if (value === null) {
         result.errors.push({ code: 'invalidWidth', token, lineNumber, seriesId });
@@ -181,17 +185,4 @@ function removePadding(
   const actualCount = Math.min(minimumCount, maximumCount);
   result.errors.push({ code: 'ringCountMismatch', expectedCount, actualCount, ...location });
   return null;
-}
-
-function getMicrometresPerUnit(
-  header: Header,
-  location: ProblemLocation,
-  result: ParseResult,
-): number | null {
-  const token = getField(header, 'Unit');
-  if (token === '') return MICROMETRES_PER_UNIT['0.01mm'];
-  const micrometresPerUnit = parseUnitName(token);
-  if (micrometresPerUnit === null)
-    result.warnings.push({ code: 'unknownUnit', token, ...location });
-  return micrometresPerUnit;
 }

@@ -16,6 +16,7 @@ export function isMissingValue(cell: string): boolean {
 /** Orders the cells of one series by year. A negative cell and a year without a cell are gaps. */
 export function readWidthCells(
   cells: WidthCell[],
+  micrometresPerUnit: number | null,
   seriesId: string | null,
 ): Pick<ParsedSeries, 'firstYear' | 'values'> | ParseError {
   const firstYear = cells.reduce((year, cell) => Math.min(year, cell.year), Infinity);
@@ -34,17 +35,24 @@ export function readWidthCells(
     if (width >= 0) values[year - firstYear] = width;
   }
 
-  const ambiguousCell = findGroupedThousands(cells);
+  const ambiguousCell = findGroupedThousands(cells, micrometresPerUnit);
   if (!ambiguousCell) return { firstYear: ringCount > 0 ? firstYear : null, values };
   const { token, lineNumber } = ambiguousCell;
   return { code: 'ambiguousNumber', token, lineNumber, seriesId };
 }
 
-/** Beside "987" and no other fraction, "1,234" is more likely a thousand than a decimal. */
-function findGroupedThousands(cells: WidthCell[]): WidthCell | undefined {
-  const isGrouped = (cell: WidthCell) => GROUPED_THOUSANDS_PATTERN.test(cell.token);
+/** True for "1,234" or "1.234", which may be a decimal or a grouped integer. */
+export function hasThousandsPattern(cell: WidthCell): boolean {
+  return GROUPED_THOUSANDS_PATTERN.test(cell.token);
+}
+
+/** Without another fraction, "1,234" beside "987" or in µm is more likely a thousand than a decimal. */
+function findGroupedThousands(
+  cells: WidthCell[],
+  micrometresPerUnit: number | null,
+): WidthCell | undefined {
   const isAmbiguous =
-    cells.every((cell) => isGrouped(cell) || /^(\d{1,3}|-\d+)$/.test(cell.token)) &&
-    cells.some((cell) => /^\d{3}$/.test(cell.token));
-  return isAmbiguous ? cells.find(isGrouped) : undefined;
+    cells.every((cell) => hasThousandsPattern(cell) || /^(\d{1,3}|-\d+)$/.test(cell.token)) &&
+    (micrometresPerUnit === 1 || cells.some((cell) => /^\d{3}$/.test(cell.token)));
+  return isAmbiguous ? cells.find(hasThousandsPattern) : undefined;
 }

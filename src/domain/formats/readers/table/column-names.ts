@@ -16,9 +16,11 @@ const ID_NAME_PATTERN =
   /^((series|sample|core|tree|radius|timber)([ _.]?(id|name|code|no|nr))?|id|name|code|keycode|tag|probe)$/i;
 const WIDTH_NAME_PATTERN =
   /^((total|tree)?[ _.-]?(ring)?[ _.-]?widths?|t?rwl?|values?|(jahr)?(ring)?breite|increment)?$/i;
-const OTHER_VARIABLE_NAME_PATTERN = /^((early|late)[ _.]?wood([ _.]?width)?|.*density)$/i;
+const OTHER_VARIABLE_NAME_PATTERN =
+  /^((early|late)[ _.]?wood([ _.]?width)?|[EL]WW?|.*density|MXD|cumulative.*|BAI)$/i;
 const SAMPLE_DEPTH_NAME_PATTERN = /^(num|samp(le)?[ _.]?depth|n[ _.]?(samples|series|trees))$/i;
 const CHRONOLOGY_NAME_PATTERN = /^(std|res|ars|trsgi|rwi|crn|chronology)$|[_.](std|res|ars)$/i;
+const SUMMARY_LABEL_PATTERN = /^(total|sum|mean|average)(?![\w-])/i;
 const UNIT_SUFFIX_PATTERN = new RegExp(
   String.raw`(?:^|[\s_.,]|[([])(?:in )?(${UNIT_NAME_SOURCE})[)\]]?( ${UNDATED_LABEL})?$`,
   'i',
@@ -82,6 +84,10 @@ export function isSampleDepthName(cell: string): boolean {
 
 export function isChronologyName(cell: string): boolean {
   return CHRONOLOGY_NAME_PATTERN.test(cell);
+}
+
+export function isSummaryLabel(cell: string): boolean {
+  return SUMMARY_LABEL_PATTERN.test(cell);
 }
 
 /** Converts a year of a column whose name says that it counts backwards (BP or BC). */

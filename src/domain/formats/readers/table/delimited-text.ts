@@ -1,18 +1,21 @@
 import { detectDelimiter } from './delimiter';
 import { findIdColumnIndices, readLongTable } from './long';
-import { getFilledCells, isNumber, parseRows, type Row } from './rows';
+import { getCell, getFilledCells, isNumber, parseRows, type Row } from './rows';
 import { isSingleColumn, readSingleColumn, removeNoteColumns } from './single-column';
 import type { Table } from './table';
 import { findTransposedHeaderIndex, readTransposedTable } from './transposed';
 import { readWideTable } from './wide';
 import { readYearRows } from './year-rows';
+import { isMostlyConsecutive, parseYear } from './years';
 import type { Incremental } from '../../../incremental';
-import { WHOLE_FILE } from '../../problems';
+import { createSkippedTextWarning, WHOLE_FILE } from '../../problems';
 import { isYieldPoint } from '../../source-lines';
 import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
 
 /** "#N/A" and "#DIV/0!" are cells of a spreadsheet, not comments. */
 const COMMENT_PATTERN = /^\s*"?#(?!N\/A|NV\b|[A-Z/0]+[!?])/;
+/** Excel's "sep=;" line, and the code fence around text that was copied from a chat or a wiki. */
+const DIRECTIVE_PATTERN = /^\s*("?sep=.?"?[,;\s]*|```\w*\s*)$/i;
 const MINIMUM_SINGLE_ROW_LENGTH = 10;
 
 /** CSV, TSV and other delimited text. It has no signature, so it takes what no other reader does. */
@@ -48,11 +51,11 @@ function* parseTable(
   const tableLines: SourceLine[] = [];
   for (const [index, line] of lines.entries()) {
     if (isYieldPoint(index)) yield;
+    if (DIRECTIVE_PATTERN.test(line.text)) continue;
     const isComment = COMMENT_PATTERN.test(line.text);
     (isComment ? comments : tableLines).push(line);
     if (isComment && tableLines.length > 0) {
-      const { text: token, lineNumber } = line;
-      result.warnings.push({ code: 'skippedText', token, lineNumber, seriesId: null });
+      result.warnings.push(createSkippedTextWarning(line.text, line.lineNumber));
     }
   }
 
@@ -66,19 +69,21 @@ function* parseTable(
   if (rows.length === 0) return null;
   return {
     ...options,
-    rows: removeNoteColumns(unfoldSingleRow(rows)),
+    rows: removeNoteColumns(transposeSingleRow(rows)),
     comments,
     isSpaceDelimited: delimiter === ' ',
   };
 }
 
 /** Widths that were pasted on one line read like a single column. */
-function unfoldSingleRow(rows: Row[]): Row[] {
+function transposeSingleRow(rows: Row[]): Row[] {
   const [row] = rows;
   if (!row || rows.length > 1) return rows;
   const cells = getFilledCells(row);
   const hasInnerBlank = row.cells.slice(0, cells.length).includes('');
   if (cells.length < MINIMUM_SINGLE_ROW_LENGTH || hasInnerBlank) return rows;
   if (!cells.slice(1, MINIMUM_SINGLE_ROW_LENGTH).every(isNumber)) return rows;
+  // "core,1950,1951,..." is the header of a transposed table without rows.
+  if (!isNumber(getCell(row, 0)) && isMostlyConsecutive(cells.map(parseYear))) return rows;
   return cells.map((cell) => ({ lineNumber: row.lineNumber, cells: [cell] }));
 }

@@ -1,4 +1,4 @@
-import { isYearOrIndexName } from './column-names';
+import { isWidthColumnName, isYearOrIndexName } from './column-names';
 import { isNumber, splitLine } from './rows';
 import { isMostlyConsecutive } from './years';
 import type { SourceLine } from '../../types';
@@ -9,6 +9,8 @@ const DELIMITERS = ['\t', ';', '|', ',', ' '];
 const SINGLE_COLUMN_DELIMITER = '\t';
 const INSPECTED_LINE_COUNT = 100;
 const INSPECTED_LINE_LENGTH = 200;
+/** "count,age", but not a title such as "Barn, north wall". */
+const TWO_NAMES_PATTERN = /^[a-z][^,]*,[a-z][^,]*$/i;
 
 /** Returns the first delimiter that splits the data lines, or null when no line holds a number. */
 export function detectDelimiter(lines: SourceLine[]): string | null {
@@ -32,9 +34,13 @@ function unquote(text: string): string {
   return text.trim().replace(/^"(.*)"$/, '$1');
 }
 
-/** A cell such as "1950 1" shows that the comma of "1950 1,25" is not the delimiter. */
+/** Split at its decimal commas, "1950 1,25" or "0,73 3,01" leaves a cell with two integers. */
 function isDataLine(cells: string[]): boolean {
-  return cells.length > 1 && cells.some(isNumber) && !/^-?\d+\s+\d+$/.test(cells[0] ?? '');
+  const holdsTwoIntegers = (cell = '') => /^-?\d+\s+\d+$/.test(cell);
+  const innerCells = cells.slice(1, -1);
+  const isSplitAtDecimalCommas =
+    holdsTwoIntegers(cells[0]) || (innerCells.length > 1 && innerCells.every(holdsTwoIntegers));
+  return cells.length > 1 && cells.some(isNumber) && !isSplitAtDecimalCommas;
 }
 
 /** Decides whether "1,25" is ring 1 with width 25, or the one width 1.25. */
@@ -43,9 +49,12 @@ function hasTwoColumns(texts: string[]): boolean {
   const hasYearHeader = cellPairs.some(
     (cells) => cells.length === 2 && !cells.some(isNumber) && cells.some(isYearOrIndexName),
   );
+  const header = texts[cellPairs.findIndex((cells) => cells.every(isNumber)) - 1] ?? '';
+  const hasTwoColumnNames = TWO_NAMES_PATTERN.test(header) && !isWidthColumnName(header);
   const numberPairs = cellPairs.filter((cells) => cells.every(isNumber));
   return (
     hasYearHeader ||
+    hasTwoColumnNames ||
     [0, 1].some((index) => isMostlyConsecutive(numberPairs.map((cells) => Number(cells[index]))))
   );
 }

@@ -86,10 +86,11 @@ function findWidthColumnIndex(
   );
   const namedIndices = otherIndices.filter((index) => isWidthColumnName(getName(index)));
   const numericIndices = otherIndices.filter((index) => getFirstCells(table, index).some(isNumber));
-  const [widthIndex, ...rivalIndices] = namedIndices.length > 0 ? namedIndices : numericIndices;
+  const [widthIndex, ...otherWidthIndices] =
+    namedIndices.length > 0 ? namedIndices : numericIndices;
 
   const lineNumber = table.headerLineNumber ?? table.rows[0]?.lineNumber ?? null;
-  if (widthIndex === undefined || rivalIndices.length > 0) {
+  if (widthIndex === undefined || otherWidthIndices.length > 0) {
     result.errors.push({ code: 'ambiguousWidthColumn', lineNumber, seriesId: null });
     return null;
   }

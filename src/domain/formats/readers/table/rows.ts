@@ -20,6 +20,10 @@ export function getFilledCells(row: Row): string[] {
   return row.cells.filter((cell) => cell !== '');
 }
 
+export function getRowText(row: Row | undefined): string {
+  return row ? getFilledCells(row).join(' ') : '';
+}
+
 export function isNumber(cell: string): boolean {
   return parseDecimal(cell) !== null;
 }

@@ -1,9 +1,3 @@
-import type { Incremental } from '../../../incremental';
-import { MAXIMUM_RING_COUNT } from '../../../samples/sample';
-import { type ParseError, WHOLE_FILE } from '../../problems';
-import type { ParseResult } from '../../types';
-import { getCybisFirstYear, hasCybisSignature } from '../cybis-header';
-import { parseDecimal, parseInteger } from '../numbers';
 import { isMissingValue } from './cells';
 import {
   isIdName,
@@ -12,7 +6,8 @@ import {
   isYearOrIndexName,
   parseColumnName,
 } from './column-names';
-import { getCell, getFilledCells, hasNumber, isNumber, type Row } from './rows';
+import { splitColumnSections } from './column-sections';
+import { getCell, getFilledCells, getRowText, hasNumber, isNumber, type Row } from './rows';
 import {
   addTableSeries,
   findStatedUnit,
@@ -21,17 +16,17 @@ import {
   type Table,
 } from './table';
 import { isMostlyConsecutive, parseYear } from './years';
+import type { Incremental } from '../../../incremental';
+import { MAXIMUM_RING_COUNT } from '../../../samples/sample';
+import { type ParseError, WHOLE_FILE } from '../../problems';
+import type { ParseResult } from '../../types';
+import { getCybisFirstYear, hasCybisSignature } from '../cybis-header';
+import { parseDecimal, parseInteger } from '../numbers';
+import { HUNDREDTHS_TERMINATOR } from '../tucson/data-lines';
 
 /** A first number this many times the largest other one is a year or an ID, not a ring. */
 const OUTLIER_FACTOR = 5;
 const MINIMUM_OUTLIER_SAMPLE_SIZE = 20;
-
-/** "1.2x", or a spreadsheet error such as "#DIV/0!". */
-const MISTYPED_WIDTH_PATTERN = /^(\d+[.,]\d*[^\d\s.]\S*|#\S+)$/;
-
-function getText(row: Row): string {
-  return getFilledCells(row).join(' ');
-}
 
 /** Reduces a table of one width column and columns of notes, without years or IDs, to its widths. */
 export function removeNoteColumns(rows: Row[]): Row[] {
@@ -69,10 +64,10 @@ export function* readSingleColumn(table: Table, result: ParseResult): Incrementa
     result.errors.push({ code: 'tooManyRings', ringCount: table.rows.length, ...WHOLE_FILE });
     return;
   }
-  const { titleRows, dataRows, footerRows } = splitSections(table.rows);
+  const { titleRows, dataRows, footerRows } = splitColumnSections(table.rows);
   yield;
   const header = titleRows[titleRows.length - 1];
-  const column = parseColumnName(header ? getText(header) : '');
+  const column = parseColumnName(getRowText(header));
   const id = isWidthName(column.name) ? null : column.name;
   const error =
     findBlankLineError(dataRows, table) ??
@@ -87,7 +82,7 @@ export function* readSingleColumn(table: Table, result: ParseResult): Incrementa
   // CDendro .wid files list the youngest ring first.
   const isYoungestFirst = hasCybisSignature(table.comments);
   const cells = (isYoungestFirst ? [...dataRows].reverse() : dataRows)
-    .map((row, year) => ({ year, token: getText(row), lineNumber: row.lineNumber }))
+    .map((row, year) => ({ year, token: getRowText(row), lineNumber: row.lineNumber }))
     .filter((cell) => !isMissingValue(cell.token));
   yield;
   const unit = column.micrometresPerUnit ?? findStatedUnit(table, titleRows);
@@ -100,32 +95,12 @@ export function* readSingleColumn(table: Table, result: ParseResult): Incrementa
   if (header && id !== null) {
     result.warnings.push({ code: 'headerUsedAsId', lineNumber: header.lineNumber, seriesId: id });
   }
+  const lastRow = dataRows[dataRows.length - 1];
+  if (lastRow && parseInteger(getRowText(lastRow)) === HUNDREDTHS_TERMINATOR) {
+    result.warnings.push({ code: 'lastWidth999', lineNumber: lastRow.lineNumber, seriesId: id });
+  }
   if (isYoungestFirst) result.warnings.push({ code: 'reversedRows', ...WHOLE_FILE });
   result.isRingOrderUnknown = !isYoungestFirst;
-}
-
-/** A mistyped width at either end, such as "1.2x", stays among the data and becomes an error. */
-function splitSections(rows: Row[]): Record<'titleRows' | 'dataRows' | 'footerRows', Row[]> {
-  const startIndex = rows.findIndex((row, index) => {
-    const text = getText(row);
-    const previousRow = rows[index - 1];
-    const followsHeader = previousRow !== undefined && isWidthColumnName(getText(previousRow));
-    return (
-      isNumber(text) ||
-      isMissingValue(text) ||
-      MISTYPED_WIDTH_PATTERN.test(text) ||
-      (followsHeader && /\d[.,]\d/.test(text) && !isWidthColumnName(text))
-    );
-  });
-  const isFooter = (row: Row | undefined) =>
-    row !== undefined && /^[^\d.,+#-]{3}/.test(getText(row)) && !isMissingValue(getText(row));
-  let endIndex = rows.length;
-  while (endIndex > startIndex && isFooter(rows[endIndex - 1])) endIndex--;
-  return {
-    titleRows: rows.slice(0, startIndex),
-    dataRows: rows.slice(startIndex, endIndex),
-    footerRows: rows.slice(endIndex),
-  };
 }
 
 /** A blank line may stand for a ring, unless one follows every value, as with CR CR LF. */
@@ -143,7 +118,7 @@ function findBlankLineError(dataRows: Row[], table: Table): ParseError | null {
 }
 
 function findYearsOnlyError(dataRows: Row[], columnName: string): ParseError | null {
-  const years = dataRows.slice(0, INSPECTED_ROW_COUNT).map((row) => parseYear(getText(row)));
+  const years = dataRows.slice(0, INSPECTED_ROW_COUNT).map((row) => parseYear(getRowText(row)));
   const holdsYears = isYearOrIndexName(columnName) && isMostlyConsecutive(years);
   return holdsYears ? { code: 'noSeries', ...WHOLE_FILE } : null;
 }
@@ -154,16 +129,16 @@ function findPreambleError(
   header: Row | undefined,
   id: string | null,
 ): ParseError | null {
-  const firstNumber = firstRow ? parseInteger(getText(firstRow)) : null;
+  const firstNumber = parseInteger(getRowText(firstRow));
   if (!firstRow || firstNumber === null) return null;
-  const largestWidth = Math.max(...otherRows.map((row) => parseDecimal(getText(row)) ?? 0));
+  const largestWidth = Math.max(...otherRows.map((row) => parseDecimal(getRowText(row)) ?? 0));
   const isOutlier =
     otherRows.length >= MINIMUM_OUTLIER_SAMPLE_SIZE &&
     largestWidth > 0 &&
     firstNumber > largestWidth * OUTLIER_FACTOR;
   const isRingCount = id !== null && firstNumber === otherRows.length;
-  const isTrimsYear = header !== undefined && /^name=/i.test(getText(header));
+  const isTrimsYear = /^name=/i.test(getRowText(header));
   if (!isOutlier && !isRingCount && !isTrimsYear) return null;
   const { lineNumber } = firstRow;
-  return { code: 'leadingCountOrYear', token: getText(firstRow), lineNumber, seriesId: null };
+  return { code: 'leadingCountOrYear', token: getRowText(firstRow), lineNumber, seriesId: null };
 }

@@ -1,8 +1,9 @@
 import { createSeries } from '../../create-series';
+import { createSkippedTextWarning } from '../../problems';
 import type { ParsedSeries, ParseOptions, ParseResult, SourceLine } from '../../types';
 import { applyUnit, parseUnitName, UNIT_NAME_SOURCE } from '../unit-names';
-import { readWidthCells, type WidthCell } from './cells';
-import { getFilledCells, type Row } from './rows';
+import { hasThousandsPattern, readWidthCells, type WidthCell } from './cells';
+import { getRowText, type Row } from './rows';
 
 /** The number of rows from which the layout is recognized. */
 export const INSPECTED_ROW_COUNT = 100;
@@ -22,13 +23,7 @@ export type Table = ParseOptions & {
 
 export function reportSkippedRows(rows: Row[], result: ParseResult): void {
   for (const row of rows) {
-    const token = getFilledCells(row).join(' ');
-    result.warnings.push({
-      code: 'skippedText',
-      token,
-      lineNumber: row.lineNumber,
-      seriesId: null,
-    });
+    result.warnings.push(createSkippedTextWarning(getRowText(row), row.lineNumber));
   }
 }
 
@@ -36,7 +31,7 @@ export function reportSkippedRows(rows: Row[], result: ParseResult): void {
 export function findStatedUnit(table: Table, titleRows: Row[]): number | null {
   const remarks = [
     ...table.comments.slice(0, INSPECTED_ROW_COUNT).map((line) => line.text),
-    ...titleRows.map((row) => getFilledCells(row).join(' ')),
+    ...titleRows.map(getRowText),
   ];
   const units = new Set(
     remarks.map((text) => parseUnitName(STATED_UNIT_PATTERN.exec(text)?.[1] ?? '')),
@@ -52,10 +47,15 @@ export function addTableSeries(
   fields: Pick<ParsedSeries, 'id' | 'lineNumber'> & Partial<ParsedSeries>,
   result: ParseResult,
 ): ParsedSeries | null {
-  const widths = readWidthCells(cells, fields.id);
+  const widths = readWidthCells(cells, micrometresPerUnit, fields.id);
   if ('code' in widths) {
     result.errors.push(widths);
     return null;
+  }
+  const [firstCell] = cells;
+  if (firstCell && micrometresPerUnit === null && cells.every(hasThousandsPattern)) {
+    const { token, lineNumber } = firstCell;
+    result.warnings.push({ code: 'assumedDecimalMark', token, lineNumber, seriesId: fields.id });
   }
   const series = createSeries({
     firstYear: widths.firstYear,

@@ -1,5 +1,11 @@
 import { isMissingValue } from './cells';
-import { isWidthName, isYearName, isYearOrIndexName, parseColumnName } from './column-names';
+import {
+  isSummaryLabel,
+  isWidthName,
+  isYearName,
+  isYearOrIndexName,
+  parseColumnName,
+} from './column-names';
 import { getCell, isNumber, type Row } from './rows';
 import { addTableSeries, findStatedUnit, reportSkippedRows, type Table } from './table';
 import { isInTableRange, isMostlyConsecutive, parseYear } from './years';
@@ -25,7 +31,7 @@ export function findTransposedHeaderIndex({ rows }: Table): number | null {
   });
   const header = rows[headerIndex];
   const dataRows = rows.slice(headerIndex + 1);
-  if (!header || dataRows.length === 0) return null;
+  if (!header || dataRows.length === 0 || isDecadeHeader(header)) return null;
 
   const hasNamedYearColumn = rows
     .slice(0, headerIndex)
@@ -35,9 +41,14 @@ export function findTransposedHeaderIndex({ rows }: Table): number | null {
     return hasNamedYearColumn && dataRows.length > header.cells.length ? null : headerIndex;
   }
   // Both axes count up, so one holds numeric IDs. The years are the named axis, or the longer one.
-  const corner = getCell(header, 0);
-  const isWide = isYearOrIndexName(corner) || isNumber(corner);
+  const firstHeaderCell = getCell(header, 0);
+  const isWide = isYearOrIndexName(firstHeaderCell) || isNumber(firstHeaderCell);
   return isWide || dataRows.length >= header.cells.length ? null : headerIndex;
+}
+
+/** Under "0" to "9", each row is a decade of one series and not a series of its own. */
+function isDecadeHeader(header: Row): boolean {
+  return header.cells.filter(isNumber).join('') === '0123456789';
 }
 
 export function* readTransposedTable(
@@ -56,7 +67,11 @@ export function* readTransposedTable(
     return;
   }
 
+  // A table that starts with "Mean" lists mean series, not their summary.
+  const startsWithMean = isSummaryLabel(getCell(rows[0], 0));
+  const isSummaryRow = (row: Row) => !startsWithMean && isSummaryLabel(getCell(row, 0));
   const isDataRow = (row: Row) =>
+    !isSummaryRow(row) &&
     row.cells.some(
       (cell, index) => years[index] !== null && !isMissingValue(cell) && /\d/.test(cell),
     );

@@ -11,7 +11,9 @@ import {
   isIndexName,
   isOtherVariableName,
   isSampleDepthName,
+  isWidthColumnName,
   isWidthName,
+  isYearName,
   isYearOrIndexName,
   parseColumnName,
 } from './column-names';
@@ -31,6 +33,14 @@ export function* readWideTable(
   comments: SourceLine[],
   result: ParseResult,
 ): Incremental<void> {
+  if (hasConflictingYearColumn(table)) {
+    result.errors.push({
+      code: 'multipleTables',
+      lineNumber: table.headerLineNumber,
+      seriesId: null,
+    });
+    return;
+  }
   if (!checkYears(table, result)) return;
   const { columnNames, rows } = table;
   const depthColumnIndex = columnNames.findIndex(isSampleDepthName);
@@ -51,6 +61,20 @@ export function* readWideTable(
         series.sampleDepth = getSampleDepth(series, rows, depthColumnIndex);
     }
   }
+}
+
+/** True for "year,A,year,B" where B has other years than A. */
+function hasConflictingYearColumn({ columnNames, rows, yearColumnIndex }: YearTable): boolean {
+  return columnNames.some(
+    (name, index) =>
+      index > yearColumnIndex + 1 &&
+      isYearName(name) &&
+      (columnNames[index + 1] ?? '') !== '' &&
+      rows.some(
+        (row) =>
+          isNumber(getCell(row, index)) && getCell(row, index) !== getCell(row, yearColumnIndex),
+      ),
+  );
 }
 
 function checkYears(
@@ -127,7 +151,7 @@ function readColumn(
   const lineNumber = firstCell?.lineNumber ?? table.headerLineNumber;
   if (!firstCell && column.name === '') return null;
   if (isCounterColumn(table.columnNames[columnIndex] ?? '', cells)) return null;
-  if (!firstCell || !column.holdsRingWidths || !cells.some((cell) => isNumber(cell.token))) {
+  if (!firstCell || !column.holdsRingWidths || isTextColumn(column, cells)) {
     const token = column.name || (firstCell?.token ?? '');
     result.warnings.push({ code: 'skippedColumn', token, lineNumber, seriesId: null });
     return null;
@@ -136,6 +160,13 @@ function readColumn(
   const { id, hasRelativeYears } = column;
   const fields = { id, hasRelativeYears, lineNumber: firstCell.lineNumber };
   return addTableSeries(cells, column.micrometresPerUnit ?? table.statedUnit, fields, result);
+}
+
+/** Widths in a notation that is not read, such as "1 060" or "1.2 mm", give an error instead. */
+function isTextColumn({ name }: Column, cells: WidthCell[]): boolean {
+  const isNumeric = ({ token }: WidthCell) =>
+    isNumber(parseColumnName(token).name.replace(/[\s'’]/g, ''));
+  return !isWidthColumnName(name) && !cells.some(isNumeric);
 }
 
 /** True for row numbers, ring indices or years beside the year column. */

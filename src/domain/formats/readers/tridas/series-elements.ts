@@ -1,8 +1,13 @@
 import { createSeries } from '../../create-series';
-import type { ProblemLocation } from '../../problems';
 import type { ParsedSeries, ParseResult } from '../../types';
-import { parseDecimal, parseInteger, parseSapwoodRingCount } from '../numbers';
-import { applyUnit, parseUnitName } from '../unit-names';
+import {
+  convertNegativeToGap,
+  parseDecimal,
+  parseInteger,
+  parseSapwoodRingCount,
+} from '../numbers';
+import { applyUnit, readUnitName } from '../unit-names';
+import { isRingWidthVariable } from '../variable-names';
 import { findChild, type XmlElement } from './xml-elements';
 
 type LineLookup = (startIndex: number) => number;
@@ -46,7 +51,7 @@ function readSeriesElement(
 
   for (const block of blocks) {
     const variable = getTerm(findChild(block, 'variable'));
-    if (!/^ring[ -]?width$/i.test(variable)) {
+    if (!isRingWidthVariable(variable)) {
       result.warnings.push({ code: 'skippedVariable', variable, ...location });
       continue;
     }
@@ -57,7 +62,7 @@ function readSeriesElement(
       createSeries({
         id,
         lineNumber: location.lineNumber,
-        ...applyUnit(values, getMicrometresPerUnit(block, location, result)),
+        ...applyUnit(values, readUnitName(getTerm(findChild(block, 'unit')), location, result)),
         ...getYears(findChild(element, 'interpretation'), values.length),
         ...getWoodMetadata(inherited),
         isChronology: element.name === 'derivedSeries',
@@ -86,7 +91,7 @@ function readWidths(
       const lineNumber = getLineNumber(startIndex);
       result.errors.push({ code: 'invalidWidth', token, lineNumber, seriesId });
     }
-    return width !== null && width >= 0 ? width : null;
+    return width === null ? null : convertNegativeToGap(width);
   });
   return result.errors.length === previousErrorCount ? widths : null;
 }
@@ -94,19 +99,6 @@ function readWidths(
 function getSampleDepth(valueElements: XmlElement[]): number[] | null {
   const counts = valueElements.map(({ attributes }) => parseInteger(attributes.count ?? ''));
   return counts.every((count) => count !== null) ? counts : null;
-}
-
-function getMicrometresPerUnit(
-  block: XmlElement,
-  location: ProblemLocation,
-  result: ParseResult,
-): number | null {
-  const token = getTerm(findChild(block, 'unit'));
-  const micrometresPerUnit = parseUnitName(token);
-  if (token !== '' && micrometresPerUnit === null) {
-    result.warnings.push({ code: 'unknownUnit', token, ...location });
-  }
-  return micrometresPerUnit;
 }
 
 function getYears(

@@ -8,6 +8,7 @@ import type { Incremental } from '../../../incremental';
 import type { WidthUnit } from '../../../units';
 import { isYieldPoint } from '../../source-lines';
 import type { ParseResult } from '../../types';
+import { convertNegativeToGap } from '../numbers';
 
 /** Consecutive lines of one ID, up to a terminator. */
 export type TucsonRecord = {
@@ -87,7 +88,7 @@ function checkLine(
 function appendValues(record: TucsonRecord, line: DataLine, nextLine: DataLine | undefined): void {
   const terminatorIndex = findTerminatorIndex(line, nextLine);
   const widths = terminatorIndex === null ? line.values : line.values.slice(0, terminatorIndex);
-  widths.forEach((width) => record.values.push(width < 0 ? null : width));
+  widths.forEach((width) => record.values.push(convertNegativeToGap(width)));
   if (terminatorIndex !== null) {
     record.unit = line.values[terminatorIndex] === HUNDREDTHS_TERMINATOR ? '0.01mm' : 'µm';
   }

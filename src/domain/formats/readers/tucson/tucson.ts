@@ -9,7 +9,7 @@ import { mergeRecords } from './merge-records';
 import { groupIntoRecords, isContinuedBy, type TucsonRecord } from './records';
 import type { Incremental } from '../../../incremental';
 import { MAXIMUM_SERIES_COUNT } from '../../limits';
-import { WHOLE_FILE } from '../../problems';
+import { createSkippedTextWarning, WHOLE_FILE } from '../../problems';
 import { isYieldPoint } from '../../source-lines';
 import type { FormatReader, ParseResult, SourceFile, SourceLine } from '../../types';
 
@@ -59,26 +59,30 @@ function* collectDataLines(lines: SourceLine[], result: ParseResult): Incrementa
   for (const [index, { text, lineNumber }] of lines.entries()) {
     if (isYieldPoint(index)) yield;
     const line = parsedLines[index];
-    const neighbourIds = [parsedLines[index - 1]?.id, parsedLines[index + 1]?.id];
+    const adjacentIds = [parsedLines[index - 1]?.id, parsedLines[index + 1]?.id];
     if (!line) {
-      dataLines.push(...parseMistypedLine({ text, lineNumber }, neighbourIds));
-    } else if (isSound(line) || neighbourIds.includes(line.id) || line.values.some(isTerminator)) {
+      dataLines.push(...parseMistypedLine({ text, lineNumber }, adjacentIds));
+    } else if (
+      isWellFormed(line) ||
+      adjacentIds.includes(line.id) ||
+      line.values.some(isTerminator)
+    ) {
       dataLines.push(line);
     } else {
-      result.warnings.push({ code: 'skippedText', token: text, lineNumber, seriesId: null });
+      result.warnings.push(createSkippedTextWarning(text, lineNumber));
     }
   }
   return dataLines;
 }
 
 /** A title such as "Plot 12 2019" also reads as an ID, a year and a value, but is off the grid. */
-function isSound(line: DataLine): boolean {
+function isWellFormed(line: DataLine): boolean {
   return line.values.length > 3 || (line.isOnGrid && line.invalidToken === null);
 }
 
-/** Keeps a damaged line of a neighbouring series, which would otherwise pass for a note. */
-function parseMistypedLine(line: SourceLine, neighbourIds: (string | undefined)[]): DataLine[] {
-  for (const id of neighbourIds) {
+/** Keeps a damaged line of an adjacent series, which would otherwise pass for a note. */
+function parseMistypedLine(line: SourceLine, adjacentIds: (string | undefined)[]): DataLine[] {
+  for (const id of adjacentIds) {
     const invalidToken = id === undefined ? null : findMistypedToken(line.text, id);
     if (id !== undefined && invalidToken !== null) {
       return [{ ...createDataLine(line.lineNumber, id, NaN), invalidToken }];
