@@ -14,7 +14,7 @@ const MAXIMUM_ID_LENGTH = 8;
 const ID_AND_YEAR_WIDTH = 12;
 const FIELD_WIDTH = 6;
 
-export type TucsonFile = {
+type TucsonFile = {
   /** ASCII with CRLF. */
   text: string;
   /** The ID in the file of each input series, in input order. */
