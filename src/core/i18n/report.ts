@@ -40,7 +40,7 @@ export const reportStrings = {
     floating: (count: number): string =>
       `${count} undated samples match others and are shown at their relative positions.`,
     reliable: (count: number): string =>
-      `${formatCount(count, 'date was', 'dates were')} rated as reliable by the software.`,
+      `The software rated ${formatCount(count, 'date')} as reliable.`,
     userJudgements: (count: number): string =>
       `${formatCount(count, 'date was', 'dates were')} accepted on the analyst’s own judgement, not rated as reliable by the software, and ${count === 1 ? 'is' : 'are'} marked †.`,
     combination: (labels: string[]): string =>
@@ -101,14 +101,14 @@ export const reportStrings = {
       `Felling ranges for oak use the model for ${formatSapwoodModel(model)}: a log-normal distribution fitted to ${model.observationCount} sapwood counts, with the parameters of the R package fellingdater. Source: ${model.citation}`,
     noModel: 'No sapwood model was applied.',
     rules:
-      'A bark edge gives the felling year. With a model, oak with sapwood or its boundary gets the range that holds 95.4% of the probability, and oak with heartwood only gets its last ring plus the fewest sapwood rings of that range. Any other timber was felled no earlier than its last ring. Felling precedes use, and timber may have been stored or reused.',
+      'A bark edge gives the felling year. With a model, oak with sapwood or its boundary gets the range that holds 95.4% of the probability, and oak with heartwood only gets its last ring plus the fewest sapwood rings of that range. Any other timber was felled no earlier than its last ring. A combined date is the product of the timbers’ distributions, and is withheld when their agreement index is below 60%. Felling precedes use, and timber may have been stored or reused.',
   },
   method: {
     title: 'Method',
     paragraphs: [
       'Latewood compares a series with the selected masters, by default those of its genus and region, at every position that overlaps by 30 years or more. The t-values follow Baillie & Pilcher (1973): widths are indexed as the logarithm of their percentage of a five-year mean, and t is computed from the correlation r of the overlap less its four end years. Sign agreement (Gleichläufigkeit) is the share of year-to-year changes with the same direction.',
       'The highest t alone does not decide a date, because a search of many masters produces high values by chance. For the date estimate, sample and masters are log-transformed and whitened. The sample is correlated with the mean of each master and its neighbours and, if the site has coordinates, with a reference interpolated for the site. Each correlation becomes a likelihood ratio of a true against a chance match; the ratios are averaged for each end year, weighted by distance, species and replication. A date is rated as reliable only when its year clearly outweighs all other years, a missing or false ring, and the possibility that the library does not cover it. An error in the outermost rings can go undetected.',
-      'For a site chronology, samples of one genus that match each other are standardized and averaged, and their mean is dated in the same way, or from members that already have a date. No sample is scored against a mean or master that contains it. Years are those of the last measured ring; there is no year 0.',
+      'For a site chronology, samples of one genus that match each other are standardized and averaged, and their mean is dated in the same way, or from members that already have a date. Each member is then tested against the mean of the others, and shares the rating of the group only if it fits well and shows no ring error. No sample is scored against a mean or master that contains it. Years are those of the last measured ring; there is no year 0.',
     ],
     versions: (appVersion: string | undefined, libraryVersions: number[]): string =>
       `Prepared with Latewood ${appVersion ?? '(development build)'} and master library ${libraryVersions.length === 1 ? 'version' : 'versions'} ${libraryVersions.join(', ')}.`,

@@ -123,7 +123,6 @@ export const siteDatingStrings = {
     message:
       'Other samples can then be dated against this chronology. Its own timbers are never scored against it.',
     name: 'Name',
-    nameRequired: 'Enter a name.',
     defaultName: (placeName: string, genus: string): string =>
       `${placeName} ${getCommonName(genus)?.toLowerCase() ?? genus}`,
     sourceText: (projectName: string, labels: string[], masterNames: string[]): string =>

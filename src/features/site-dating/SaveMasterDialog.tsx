@@ -9,9 +9,11 @@ import { Column } from '@/components/layout/Stack';
 import { useAction } from '@/components/useAction';
 import { commonStrings } from '@/core/i18n/common';
 import { describeError, errorStrings } from '@/core/i18n/errors';
+import { projectStrings } from '@/core/i18n/projects';
 import { siteDatingStrings } from '@/core/i18n/site-dating';
 import { saveGroupAsMaster } from '@/db/site-acceptance-repository';
 import type { Project } from '@/domain/projects/project';
+import { createProjectDraft, validateProjectDraft } from '@/domain/projects/project-draft';
 import type { ReviewedGroup } from '@/domain/site-review/review';
 import type { SiteDating } from '@/domain/site-review/site-dating';
 import { useAppState } from '@/stores/app-context';
@@ -41,7 +43,9 @@ export function SaveMasterDialog({
   const [error, setError] = useState<string>();
 
   const save = useAction(async () => {
-    if (name.trim() === '') return setError(strings.nameRequired);
+    // As in the master editor, the name follows the rules of a project's.
+    const { errors } = validateProjectDraft({ ...createProjectDraft(null, project.region), name });
+    if (errors.name) return setError(projectStrings.editor.errors[errors.name]);
     const sourceText = strings.sourceText(
       project.name,
       group.members.map(({ sample }) => sample.sampleId),

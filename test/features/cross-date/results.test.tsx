@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { finalizeSample, updateSampleRings } from '@/db/sample-repository';
@@ -109,6 +110,16 @@ describe('table and overlay', () => {
     await openResults();
 
     expect(getRows()).toHaveLength(10);
+  });
+
+  test('the columns scroll on a narrow phone with slightly larger text', async () => {
+    const defaultWindow = Dimensions.get('window');
+    Dimensions.set({ window: { ...defaultWindow, width: 360, fontScale: 1.15 } });
+
+    await openResults();
+
+    expect(screen.getByTestId('column-scroller')).toBeOnTheScreen();
+    await act(() => Dimensions.set({ window: defaultWindow }));
   });
 
   test('labels a table whose two best t-values are close as ambiguous', async () => {

@@ -247,15 +247,18 @@ test('saves the chronology as an own master under the entered name', async () =>
   expect(await listOwnMasterMembers(site.database)).toMatchObject([{ name: 'Roof oak' }]);
 });
 
-test('refuses a master without a name', async () => {
+test.each([
+  [' ', 'Enter a name.'],
+  ['x'.repeat(81), 'Use 80 characters or fewer.'],
+])('refuses the master name "%s"', async (name, expectedError) => {
   const site = await createSite();
   await site.openSite();
 
   await press('Save as my master');
-  await enterText('Name', ' ');
+  await enterText('Name', name);
   await pressInDialog('Save');
 
-  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
 });
 
 test('starts once the missing library has been downloaded', async () => {

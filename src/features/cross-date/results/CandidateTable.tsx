@@ -116,7 +116,13 @@ function HeaderRow(): ReactElement {
 function ColumnScroller({ children }: { children: ReactNode }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const overflows = COLUMNS_WIDTH * fontScale + INSETS_WIDTH > width;
-  return overflows ? <ScrollView horizontal>{children}</ScrollView> : children;
+  return overflows ? (
+    <ScrollView horizontal testID="column-scroller">
+      {children}
+    </ScrollView>
+  ) : (
+    children
+  );
 }
 
 type CandidateTableProps = {
