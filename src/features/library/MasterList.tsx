@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { fitListScale, type SpanScale, YearAxis } from '@/components/graphics/SpanBar';
+import { ListCell } from '@/components/layout/ListCell';
 import { RADII, SPACING } from '@/core/theme/dimensions';
 import { createThemedStyles } from '@/core/theme/theme';
 import type { MasterSummary } from '@/domain/masters/master';
@@ -51,6 +52,7 @@ export function MasterList({ ref, masters, header, emptyState }: MasterListProps
         ref={ref}
         data={items}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={(item) => (item === AXIS_ITEM ? item : `master:${item.id}`)}
         getItemType={(item) => (item === AXIS_ITEM ? item : 'master')}
         stickyHeaderIndices={scale ? STICKY_INDICES : undefined}
@@ -58,7 +60,8 @@ export function MasterList({ ref, masters, header, emptyState }: MasterListProps
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // A search scrolls the list to its top, which must not take the focus from the search field.
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={styles.content}
       />
     </View>

@@ -14,6 +14,7 @@ import { EmptyMessage } from '@/components/feedback/EmptyState';
 import { QueryScreen } from '@/components/feedback/QueryView';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { CardSlice } from '@/components/layout/Card';
+import { ListCell } from '@/components/layout/ListCell';
 import {
   LIST_CONTENT_STYLE,
   ScreenContainer,
@@ -101,6 +102,7 @@ function ProjectContent({ project, samples }: ProjectDetail): ReactElement {
   return (
     <FlashList
       data={samples}
+      CellRendererComponent={ListCell}
       keyExtractor={(sample) => sample.id}
       ListHeaderComponent={<SampleListHeader project={project} samples={samples} />}
       renderItem={({ item, index }) => (

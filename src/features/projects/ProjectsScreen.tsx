@@ -9,6 +9,7 @@ import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
+import { ListCell } from '@/components/layout/ListCell';
 import { LIST_CONTENT_STYLE, ScreenContainer } from '@/components/layout/ScreenContainer';
 import { TabHeader } from '@/components/layout/ScreenHeader';
 import { commonStrings } from '@/core/i18n/common';
@@ -41,6 +42,7 @@ function ProjectList({ projects, filter }: ProjectListProps): ReactElement {
       <FlashList
         key={filter}
         data={listedProjects}
+        CellRendererComponent={ListCell}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => <ProjectCard project={item} />}
         // Otherwise a new project is inserted above the visible area.

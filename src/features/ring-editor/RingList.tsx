@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { getExtent } from '@/components/graphics/chart-geometry';
 import { CardSlice } from '@/components/layout/Card';
+import { ListCell } from '@/components/layout/ListCell';
 import { LIST_CONTENT_STYLE } from '@/components/layout/ScreenContainer';
 import { Row } from '@/components/layout/Stack';
 import { ringEditorStrings as strings } from '@/core/i18n/ring-editor';
@@ -59,6 +60,7 @@ export function RingList({ history }: { history: RingHistory }): ReactElement {
       <FlashList
         ref={listRef}
         data={widthsUm}
+        CellRendererComponent={ListCell}
         extraData={selectedIndex}
         initialScrollIndex={
           initialIndex > CONTEXT_ROW_COUNT ? initialIndex - CONTEXT_ROW_COUNT : null
