@@ -32,7 +32,7 @@ type DrawIndex = (count: number) => number;
 
 type Window = Pick<SampleCase, 'widthsUm' | 'expectedEndYear' | 'expectedRingError'>;
 
-export type DrawOptions = {
+type DrawOptions = {
   caseSet: CaseSet;
   siteCount: number;
   seed: number;

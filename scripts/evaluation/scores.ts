@@ -9,7 +9,7 @@ export type Outcome = Pick<SampleCase, 'expectedEndYear' | 'expectedRingError'> 
   Pick<Prediction, 'endYear' | 'confidence'> &
   Partial<Pick<Prediction, 'ringError'>>;
 
-export type Rate = { name: string; count: number; totalCount: number };
+type Rate = { name: string; count: number; totalCount: number };
 
 function countRate(
   name: string,

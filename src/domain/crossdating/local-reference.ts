@@ -22,7 +22,7 @@ const BLOCK_MASTER_COUNT = 16;
 
 const MATCH_PRIOR: MatchPrior = { mean: 0.8, standardDeviation: 0.2 };
 
-export type GrowthSite = { point: Point; speciesKey: string | null };
+type GrowthSite = { point: Point; speciesKey: string | null };
 
 /** covariance is that of the master with the sample's site. */
 type Predictor = GrowthSite & { master: PreparedMaster; endYear: number; covariance: number };

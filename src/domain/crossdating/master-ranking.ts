@@ -10,7 +10,7 @@ const MIN_SUPPORTING_T = 3;
 /** The most masters that an estimate lists and that a run keeps a table for. */
 export const MAX_MATCH_COUNT = 25;
 
-export type RankedMaster = { master: PreparedMaster; t: number };
+type RankedMaster = { master: PreparedMaster; t: number };
 
 /** The masters that overlap values at endYear by 30 years, by descending t of whitened series. */
 export function rankMasters(

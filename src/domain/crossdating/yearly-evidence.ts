@@ -24,7 +24,7 @@ const OTHER_SPECIES_WEIGHT = 0.2;
 const LOCAL_REFERENCE_SHARE = 0.6;
 
 /** Gives the neighbourhood reference of a master of the selection. */
-export type NeighborhoodSource = (master: PreparedMaster) => Reference;
+type NeighborhoodSource = (master: PreparedMaster) => Reference;
 
 export type YearlyEvidence = {
   sample: WhitenedSample;
