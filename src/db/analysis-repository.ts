@@ -6,7 +6,6 @@ import {
   findAcceptanceBlocker,
   getMasterStatus,
   hasChangedSupport,
-  type MasterStatus,
 } from '@/domain/analyses/acceptance';
 import type { Analysis, AnalysisRun } from '@/domain/analyses/analysis';
 import type { MasterMatch } from '@/domain/crossdating/types';
@@ -45,11 +44,11 @@ export function listRunAnalyses({ orm }: QueryContext, runId: string): Promise<A
   return orm.select().from(analyses).where(eq(analyses.runId, runId)).orderBy(analyses.rank);
 }
 
-/** The status of the master of each analysis of a run. */
-async function listMasterStatuses(
+/** True when a master that supports the run's estimate was changed, retired or deleted since. */
+export async function isRunSupportChanged(
   { orm }: QueryContext,
-  runId: string,
-): Promise<{ masterId: string; status: MasterStatus }[]> {
+  run: Pick<AnalysisRun, 'id' | 'estimate'>,
+): Promise<boolean> {
   const { masterId, masterVersion } = analyses;
   const rows = await orm
     .select({
@@ -59,8 +58,12 @@ async function listMasterStatuses(
     })
     .from(analyses)
     .leftJoin(masters, eq(masters.id, masterId))
-    .where(eq(analyses.runId, runId));
-  return rows.map((row) => ({ masterId: row.masterId, status: getMasterStatus(row, row.master) }));
+    .where(eq(analyses.runId, run.id));
+  const statuses = rows.map((row) => ({
+    masterId: row.masterId,
+    status: getMasterStatus(row, row.master),
+  }));
+  return hasChangedSupport(run.estimate, statuses);
 }
 
 // The functions below write several rows: call them inside database.runTransaction.
@@ -133,10 +136,7 @@ export async function acceptDate(
     sample,
     run,
     masterStatus: getMasterStatus(analysis, master),
-    isSupportChanged: hasChangedSupport(
-      run.estimate,
-      await listMasterStatuses(transaction, run.id),
-    ),
+    isSupportChanged: await isRunSupportChanged(transaction, run),
     endYear,
     currentYear: getCurrentYear(),
   });

@@ -4,6 +4,7 @@ import type { Analysis, AnalysisRun } from '@/domain/analyses/analysis';
 import type { Sample, SampleStatus } from '@/domain/samples/sample';
 import { normalizeSearchText } from '@/domain/search-text';
 
+import { isRunSupportChanged } from './analysis-repository';
 import type { QueryContext } from './database';
 import { analyses, analysisRuns } from './schema/analyses';
 import { masters } from './schema/masters';
@@ -35,6 +36,8 @@ export type ArchiveEntry = {
   lead:
     | (Pick<Analysis, 'masterName' | 'candidates' | 'acceptance'> & { isMasterRetired: boolean })
     | null;
+  /** True when the estimate no longer holds. An accepted date keeps its own evidence. */
+  isMasterChanged: boolean;
 };
 
 export const ARCHIVE_PAGE_SIZE = 30;
@@ -131,14 +134,18 @@ export async function listArchivePage(
     context,
     rows.map(({ run }) => run.id),
   );
-  return rows.map((row) => {
+  const entries: ArchiveEntry[] = [];
+  for (const row of rows) {
     const lead = leadAnalyses.find(({ runId }) => runId === row.run.id);
     // A replaced date leaves its acceptance on the earlier analysis.
-    return {
+    const acceptance = lead?.isAccepted ? lead.acceptance : null;
+    entries.push({
       ...row,
-      lead: lead ? { ...lead, acceptance: lead.isAccepted ? lead.acceptance : null } : null,
-    };
-  });
+      lead: lead ? { ...lead, acceptance } : null,
+      isMasterChanged: !acceptance && (await isRunSupportChanged(context, row.run)),
+    });
+  }
+  return entries;
 }
 
 type FilterValue = { key: string; name: string };

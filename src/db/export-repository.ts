@@ -4,7 +4,13 @@ import type { Analysis, AnalysisRun } from '@/domain/analyses/analysis';
 import type { ExportContent, ExportRecord } from '@/domain/export/export-record';
 import type { Sample } from '@/domain/samples/sample';
 
-import { findAnalysis, findLatestRun, findRun, listRunAnalyses } from './analysis-repository';
+import {
+  findAnalysis,
+  findLatestRun,
+  findRun,
+  isRunSupportChanged,
+  listRunAnalyses,
+} from './analysis-repository';
 import type { QueryContext } from './database';
 import { findProject } from './project-repository';
 import { listProjectSamples } from './sample-repository';
@@ -18,7 +24,7 @@ function listBestAnalysis({ orm }: QueryContext, run: AnalysisRun): Promise<Anal
     .where(and(eq(analyses.runId, run.id), eq(analyses.rank, 0)));
 }
 
-/** Holds only the analysis that gives the result. An outdated run describes other widths. */
+/** Holds only the analysis that gives the result. A run whose widths or masters changed is left out. */
 async function loadRecord(context: QueryContext, sample: Sample): Promise<ExportRecord> {
   const accepted =
     sample.acceptedAnalysisId && (await findAnalysis(context, sample.acceptedAnalysisId));
@@ -26,7 +32,9 @@ async function loadRecord(context: QueryContext, sample: Sample): Promise<Export
     return { sample, run: await findRun(context, accepted.runId), analyses: [accepted] };
 
   const run = await findLatestRun(context, sample.id);
-  if (!run || run.outdated) return { sample, run: null, analyses: [] };
+  if (!run || run.outdated || (await isRunSupportChanged(context, run))) {
+    return { sample, run: null, analyses: [] };
+  }
   return { sample, run, analyses: await listBestAnalysis(context, run) };
 }
 

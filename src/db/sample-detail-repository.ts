@@ -3,7 +3,7 @@ import type { Acceptance, Analysis, AnalysisRun } from '@/domain/analyses/analys
 import type { Project } from '@/domain/projects/project';
 import type { Sample } from '@/domain/samples/sample';
 
-import { findAnalysis, findLatestRun, findRun, listRunAnalyses } from './analysis-repository';
+import { findAnalysis, findLatestRun, findRun, isRunSupportChanged } from './analysis-repository';
 import type { QueryContext } from './database';
 import { findMaster } from './master-repository';
 import { findProject } from './project-repository';
@@ -13,7 +13,6 @@ export type AcceptedMatch = Pick<Analysis, 'runId' | 'masterName'> &
   Pick<AnalysisRun, 'method'> &
   Pick<Acceptance, 'candidate' | 'isUserJudgement'> & { masterStatus: MasterStatus };
 
-/** `isMasterChanged` refers to the leading master, whose years may since have been corrected. */
 export type LatestRun = AnalysisRun & { isMasterChanged: boolean };
 
 export type SampleDetail = {
@@ -23,16 +22,9 @@ export type SampleDetail = {
   acceptedMatch: AcceptedMatch | null;
 };
 
-async function loadMasterStatus(context: QueryContext, analysis: Analysis): Promise<MasterStatus> {
-  return getMasterStatus(analysis, await findMaster(context, analysis.masterId));
-}
-
 async function loadLatestRun(context: QueryContext, sampleId: string): Promise<LatestRun | null> {
   const run = await findLatestRun(context, sampleId);
-  if (!run) return null;
-  const [leadingAnalysis] = await listRunAnalyses(context, run.id);
-  const masterStatus = leadingAnalysis && (await loadMasterStatus(context, leadingAnalysis));
-  return { ...run, isMasterChanged: masterStatus === 'changed' };
+  return run && { ...run, isMasterChanged: await isRunSupportChanged(context, run) };
 }
 
 async function findAcceptedMatch(
@@ -48,7 +40,7 @@ async function findAcceptedMatch(
     masterName: analysis.masterName,
     candidate: analysis.acceptance.candidate,
     isUserJudgement: analysis.acceptance.isUserJudgement,
-    masterStatus: await loadMasterStatus(context, analysis),
+    masterStatus: getMasterStatus(analysis, await findMaster(context, analysis.masterId)),
   };
 }
 

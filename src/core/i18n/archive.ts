@@ -11,7 +11,8 @@ export const archiveStrings = {
     `${formatInteger(matchCount)} of ${formatInteger(totalCount)}`,
   accepted: 'Accepted',
   acceptedByJudgement: 'Your judgement',
-  outdated: 'Outdated: the rings were edited since',
+  ringsEdited: 'Outdated: the rings were edited since',
+  masterChanged: 'Outdated: a supporting master has changed',
   noMatches: {
     title: 'No analyses match.',
     message: 'Remove a filter or shorten the sample ID to see more.',

@@ -33,7 +33,8 @@ export const sampleStrings = {
     title: 'Latest analysis',
     endYear: (year: string): string => `Last ring ${year}`,
     outdated: 'The rings were edited after this analysis, so its result no longer applies.',
-    masterChanged: 'The best master has changed since this analysis. Cross-date the sample again.',
+    masterChanged:
+      'A supporting master has changed since this analysis. Cross-date the sample again.',
     reasons: {
       clearMatch: 'Review the results to accept this date.',
       ringError: 'The ring count may be off by one, and the year with it. Review the results.',

@@ -12,6 +12,11 @@ import type { ArchiveEntry } from '@/db/archive-repository';
 import { getMatchFlag } from '@/domain/crossdating/flags';
 import { formatYear } from '@/domain/years';
 
+function getOutdatedNote({ run, isMasterChanged }: ArchiveEntry): string | null {
+  if (run.outdated) return strings.ringsEdited;
+  return isMasterChanged ? strings.masterChanged : null;
+}
+
 function Outcome({ run, lead }: ArchiveEntry): ReactElement {
   const acceptance = lead?.acceptance;
   const endYear = acceptance?.candidate.endYear ?? run.estimate.endYear;
@@ -31,6 +36,7 @@ function Outcome({ run, lead }: ArchiveEntry): ReactElement {
 
 export function AnalysisRow({ entry }: { entry: ArchiveEntry }): ReactElement {
   const { run, sample, lead } = entry;
+  const outdatedNote = getOutdatedNote(entry);
   // Without an accepted or estimated year no statistic is shown: a chance match can be "strong".
   const candidate =
     lead?.acceptance?.candidate ??
@@ -42,7 +48,7 @@ export function AnalysisRow({ entry }: { entry: ArchiveEntry }): ReactElement {
       core={{ ...sample, widthsUm: run.widthsUm }}
       onPress={() => router.push(`/run/${run.id}`)}
     >
-      <SampleLabel sample={sample} trailing={<Outcome {...entry} />} />
+      <SampleLabel sample={sample} trailing={!outdatedNote && <Outcome {...entry} />} />
       {lead && (
         <RecordLine
           trailing={
@@ -54,9 +60,9 @@ export function AnalysisRow({ entry }: { entry: ArchiveEntry }): ReactElement {
         </RecordLine>
       )}
       <SampleOrigin sample={sample} trailing={flag && <MatchBadge flag={flag} inline />} />
-      {run.outdated && (
+      {outdatedNote && (
         <AppText variant="label" color="matchWeak">
-          {strings.outdated}
+          {outdatedNote}
         </AppText>
       )}
     </RecordRow>

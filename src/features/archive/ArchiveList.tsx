@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CardSlice } from '@/components/layout/Card';
+import { ListCell } from '@/components/layout/ListCell';
 import { LIST_CONTENT_STYLE } from '@/components/layout/ScreenContainer';
 import { formatDate } from '@/core/i18n/format';
 import { SPACING } from '@/core/theme/dimensions';
@@ -25,6 +26,7 @@ export function ArchiveList({ entries, onEndReached }: ArchiveListProps): ReactE
       data={entries}
       keyExtractor={(entry) => entry.run.id}
       contentContainerStyle={LIST_CONTENT_STYLE}
+      CellRendererComponent={ListCell}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

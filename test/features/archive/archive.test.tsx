@@ -132,3 +132,14 @@ test('marks an analysis as outdated after a width edit', async () => {
 
   expect(screen.getByText(/^Outdated/)).toBeOnTheScreen();
 });
+
+test('withdraws a reliable date whose supporting master has changed', async () => {
+  const app = await createTestApp();
+  await seedRun(app.database, await seedSample(app.database));
+  await app.database.orm.update(masters).set({ version: 2 });
+
+  await app.open('/archive');
+
+  expect(screen.getByText('Outdated: a supporting master has changed')).toBeOnTheScreen();
+  expect(screen.queryByText('1589')).toBeNull();
+});

@@ -5,6 +5,7 @@ import { acceptDate } from '@/db/analysis-repository';
 import { loadProjectExport, loadSampleExport } from '@/db/export-repository';
 import { updateSampleRings } from '@/db/sample-repository';
 import { findSample } from '@/db/sample-rows';
+import { masters } from '@/db/schema/masters';
 import type { ExportContent } from '@/domain/export/export-record';
 import { convertToMicrometres } from '@/domain/formats/widths';
 import { runToCompletion } from '@/domain/incremental';
@@ -152,6 +153,14 @@ describe('statistics', () => {
     expect(await readStatistics(id)).toMatchObject([
       { date_estimate: 'Not cross-dated', end_year: '', series_years: 'relative, numbered from 1' },
     ]);
+  });
+
+  test('leave out an estimate whose supporting master has changed', async () => {
+    const sample = await seedSample(database);
+    await seedRun(database, sample);
+    await database.orm.update(masters).set({ version: 2 });
+
+    expect(await readStatistics(sample.id)).toMatchObject([{ date_estimate: 'Not cross-dated' }]);
   });
 
   test('give no year in the first row when there is no reliable date', async () => {

@@ -92,7 +92,7 @@ describe('an undated sample', () => {
 
     await app.open(`/sample/${sample.id}`);
 
-    expectTexts(/^The best master has changed/);
+    expectTexts(/^A supporting master has changed/);
     expect(screen.queryByText(/Reliable date|1589/)).toBeNull();
   });
 
