@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const boundaries = require('eslint-plugin-boundaries');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 const SOURCE_FILES = ['index.ts', '{app,src,dev,scripts}/**/*.{ts,tsx}'];
 
@@ -81,6 +81,11 @@ module.exports = defineConfig([
           name: 'react-native',
           importNames: ['Alert'],
           message: 'Alert ignores the contrast setting; use ConfirmationDialog.',
+        },
+        {
+          name: '@shopify/flash-list',
+          importNames: ['FlashList'],
+          message: 'FlashList can throw when its data shrinks; use VirtualList.',
         },
       ],
     },

@@ -25,7 +25,7 @@ function isSampleDepth(value: unknown): boolean {
 }
 
 /** A master as the library API serves it. Only the fields of the first block are required. */
-export const masterRecordSchema = v.pipe(
+const masterRecordSchema = v.pipe(
   v.object({
     id: v.pipe(v.string(), v.nonEmpty()),
     name: v.pipe(v.string(), v.nonEmpty()),

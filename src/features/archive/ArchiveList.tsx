@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CardSlice } from '@/components/layout/Card';
-import { ListCell } from '@/components/layout/ListCell';
 import { LIST_CONTENT_STYLE } from '@/components/layout/ScreenContainer';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { formatDate } from '@/core/i18n/format';
 import { SPACING } from '@/core/theme/dimensions';
 import type { ArchiveEntry } from '@/db/archive-repository';
@@ -22,14 +21,10 @@ export function ArchiveList({ entries, onEndReached }: ArchiveListProps): ReactE
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.run.id}
       contentContainerStyle={LIST_CONTENT_STYLE}
-      CellRendererComponent={ListCell}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       renderItem={({ item, index }) => {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +12,7 @@ import { fitBarScale } from '@/components/graphics/bar-diagram-geometry';
 import { CardSlice, Divider } from '@/components/layout/Card';
 import { LIST_CONTENT_STYLE } from '@/components/layout/ScreenContainer';
 import { Column, Row } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { fellingStrings as strings } from '@/core/i18n/felling';
 import type { DatedTimber, TimberCombination } from '@/domain/site-review/timber';
 
@@ -85,11 +85,10 @@ export function FellingList(props: FellingListProps): ReactElement {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={timbers}
       keyExtractor={(timber) => timber.sample.id}
       contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<ListHeader {...props} />}
       ListFooterComponent={<ListFooter {...overview} />}
       renderItem={({ item, index }) => (

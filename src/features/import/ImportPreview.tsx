@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, type ScrollViewProps } from 'react-native';
@@ -12,6 +12,7 @@ import { ActionBar } from '@/components/layout/ActionBar';
 import { LIST_CONTENT_STYLE, ScreenContainer } from '@/components/layout/ScreenContainer';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Column, Row } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { SeriesFileSummary } from '@/components/series-file/SeriesFileSummary';
 import { useAction } from '@/components/useAction';
 import { importStrings as strings } from '@/core/i18n/import';
@@ -121,13 +122,10 @@ export function ImportPreview(props: ImportPreviewProps): ReactElement {
 
   return (
     <ScreenContainer header={<ScreenHeader title={strings.title} isModal />} footer={footer}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={entries}
         renderScrollComponent={renderScrollView}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <Column gap="md">

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { fitListScale, type SpanScale, YearAxis } from '@/components/graphics/SpanBar';
-import { ListCell } from '@/components/layout/ListCell';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { RADII, SPACING } from '@/core/theme/dimensions';
 import { createThemedStyles } from '@/core/theme/theme';
 import type { MasterSummary } from '@/domain/masters/master';
@@ -12,7 +12,6 @@ import { MasterRow } from './MasterRow';
 
 const AXIS_ITEM = 'axis';
 const STICKY_INDICES = [0];
-const POSITION_MAINTENANCE = { disabled: true };
 
 type ListItem = MasterSummary | typeof AXIS_ITEM;
 export type MasterListRef = FlashListRef<ListItem>;
@@ -48,20 +47,15 @@ export function MasterList({ ref, masters, header, emptyState }: MasterListProps
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <VirtualList
         ref={ref}
         data={items}
         renderItem={renderItem}
-        CellRendererComponent={ListCell}
         keyExtractor={(item) => (item === AXIS_ITEM ? item : `master:${item.id}`)}
         getItemType={(item) => (item === AXIS_ITEM ? item : 'master')}
         stickyHeaderIndices={scale ? STICKY_INDICES : undefined}
-        maintainVisibleContentPosition={POSITION_MAINTENANCE}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        keyboardShouldPersistTaps="handled"
-        // A search scrolls the list to its top, which must not take the focus from the search field.
-        onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={styles.content}
       />
     </View>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import Axe from 'lucide-react-native/icons/axe';
@@ -14,7 +13,6 @@ import { EmptyMessage } from '@/components/feedback/EmptyState';
 import { QueryScreen } from '@/components/feedback/QueryView';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { CardSlice } from '@/components/layout/Card';
-import { ListCell } from '@/components/layout/ListCell';
 import {
   LIST_CONTENT_STYLE,
   ScreenContainer,
@@ -22,6 +20,7 @@ import {
 } from '@/components/layout/ScreenContainer';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Column, ControlRow, Row } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { SampleRow } from '@/components/records/SampleRow';
 import { dashboardStrings } from '@/core/i18n/dashboard';
 import { projectStrings } from '@/core/i18n/projects';
@@ -100,9 +99,8 @@ function ProjectContent({ project, samples }: ProjectDetail): ReactElement {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={samples}
-      CellRendererComponent={ListCell}
       keyExtractor={(sample) => sample.id}
       ListHeaderComponent={<SampleListHeader project={project} samples={samples} />}
       renderItem={({ item, index }) => (
@@ -110,7 +108,6 @@ function ProjectContent({ project, samples }: ProjectDetail): ReactElement {
           <SampleRow sample={item} />
         </CardSlice>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );

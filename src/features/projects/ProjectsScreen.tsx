@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,9 +8,9 @@ import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
-import { ListCell } from '@/components/layout/ListCell';
 import { LIST_CONTENT_STYLE, ScreenContainer } from '@/components/layout/ScreenContainer';
 import { TabHeader } from '@/components/layout/ScreenHeader';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { commonStrings } from '@/core/i18n/common';
 import { dashboardStrings } from '@/core/i18n/dashboard';
 import { projectStrings } from '@/core/i18n/projects';
@@ -39,14 +38,11 @@ function ProjectList({ projects, filter }: ProjectListProps): ReactElement {
   const listedProjects = projects.filter(({ archived }) => archived === (filter === 'archived'));
   if (listedProjects.length > 0) {
     return (
-      <FlashList
+      <VirtualList
         key={filter}
         data={listedProjects}
-        CellRendererComponent={ListCell}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => <ProjectCard project={item} />}
-        // Otherwise a new project is inserted above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
     );

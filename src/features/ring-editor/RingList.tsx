@@ -1,13 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { getExtent } from '@/components/graphics/chart-geometry';
 import { CardSlice } from '@/components/layout/Card';
-import { ListCell } from '@/components/layout/ListCell';
 import { LIST_CONTENT_STYLE } from '@/components/layout/ScreenContainer';
 import { Row } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { ringEditorStrings as strings } from '@/core/i18n/ring-editor';
 import { SPACING } from '@/core/theme/dimensions';
 import { useLargeText } from '@/core/theme/useLargeText';
@@ -57,10 +57,9 @@ export function RingList({ history }: { history: RingHistory }): ReactElement {
   return (
     <>
       {!scrollsHeading && <View style={styles.fixedHeading}>{heading}</View>}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={widthsUm}
-        CellRendererComponent={ListCell}
         extraData={selectedIndex}
         initialScrollIndex={
           initialIndex > CONTEXT_ROW_COUNT ? initialIndex - CONTEXT_ROW_COUNT : null
@@ -79,8 +78,6 @@ export function RingList({ history }: { history: RingHistory }): ReactElement {
             />
           </CardSlice>
         )}
-        // A dialog in the heading is a descendant of the list, which would swallow its first tap.
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
     </>

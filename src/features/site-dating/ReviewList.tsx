@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { BarAxis, BarLegend } from '@/components/graphics/BarDiagram';
 import { CardSection, CardSlice } from '@/components/layout/Card';
 import { LIST_CONTENT_STYLE } from '@/components/layout/ScreenContainer';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { siteDatingStrings as strings } from '@/core/i18n/site-dating';
 import { SPACING } from '@/core/theme/dimensions';
 import type { OwnMasterMembers } from '@/db/site-dating-repository';
@@ -123,12 +123,11 @@ function renderItem(item: ReviewItem, props: ReviewListProps): ReactElement {
 export function ReviewList(props: ReviewListProps): ReactElement {
   const items = useMemo(() => listReviewItems(props.review), [props.review]);
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<Notice {...props} />}
       renderItem={({ item }) => renderItem(item, props)}
     />

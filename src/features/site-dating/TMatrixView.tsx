@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
@@ -10,6 +9,7 @@ import { SelectField } from '@/components/controls/SelectField';
 import { CardSlice } from '@/components/layout/Card';
 import { LIST_CONTENT_STYLE } from '@/components/layout/ScreenContainer';
 import { Column, Row } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { formatGenus, siteDatingStrings } from '@/core/i18n/site-dating';
 import { SPACING } from '@/core/theme/dimensions';
 import { listReviewedSamples, type ReviewedGenus } from '@/domain/site-review/review';
@@ -60,7 +60,7 @@ function TMatrix({ genus }: { genus: ReviewedGenus }): ReactElement {
           <TMatrixHeader columnIndices={columnIndices} />
         </CardSlice>
       </Column>
-      <FlashList
+      <VirtualList
         data={sampleIds}
         keyExtractor={(id) => id}
         contentContainerStyle={LIST_CONTENT_STYLE}

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getText, openTab } from './fixtures';
+import { getButton, getText, openTab, selectOnScreen } from './fixtures';
 
 type ProjectInput = {
   name: string;
@@ -11,7 +11,7 @@ type ProjectInput = {
 };
 
 export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+  return selectOnScreen(page.getByLabel(label, { exact: true }));
 }
 
 /** Starts on any tab and ends on the detail screen of the new project. */

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useMemo } from 'react';
@@ -7,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/controls/Touchable';
 import { Column } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { crossDateStrings } from '@/core/i18n/cross-date';
 import { SPACING } from '@/core/theme/dimensions';
 import { createThemedStyles } from '@/core/theme/theme';
@@ -47,7 +47,7 @@ export function SearchedMasterList({ results, masters }: SearchedMasterListProps
   const styles = useStyles();
   const items = useMemo(() => listSearchedMasterItems(results, masters), [results, masters]);
   return (
-    <FlashList
+    <VirtualList
       data={items}
       getItemType={(item) => typeof item}
       keyExtractor={(item) => (typeof item === 'string' ? item : `master ${item.masterId}`)}

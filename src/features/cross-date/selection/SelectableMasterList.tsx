@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { CheckboxMark } from '@/components/controls/Checkbox';
 import { Touchable } from '@/components/controls/Touchable';
 import { fitListScale, SpanBar, type SpanScale, YearAxis } from '@/components/graphics/SpanBar';
 import { Column, Row } from '@/components/layout/Stack';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { SpeciesName } from '@/components/records/SpeciesName';
 import { masterSelectionStrings as strings } from '@/core/i18n/master-selection';
 import { SPACING } from '@/core/theme/dimensions';
@@ -23,8 +23,6 @@ import type { MasterSelectionState } from './useMasterSelection';
 const CHECKBOX_WIDTH = 24;
 const AXIS_ITEM = 'axis';
 const STICKY_INDICES = [0];
-/** A new filter must not keep a former row in place. */
-const SCROLL_ANCHORING = { disabled: true };
 
 type MasterRowProps = {
   master: MasterSummary;
@@ -107,15 +105,12 @@ export function SelectableMasterList(props: SelectableMasterListProps): ReactEle
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (item === AXIS_ITEM ? item : `master ${item.id}`)}
       getItemType={(item) => typeof item}
       stickyHeaderIndices={scale ? STICKY_INDICES : undefined}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       ListHeaderComponent={props.header}
       ListEmptyComponent={
         <AppText color="foregroundMuted" align="center" style={styles.empty}>
