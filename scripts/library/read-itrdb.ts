@@ -10,6 +10,7 @@ import { parseSeriesFile } from '@/domain/formats/read-series-file';
 import { runToCompletion } from '@/domain/incremental';
 import { REGIONS } from '@/domain/region';
 
+import { markPaddingAsGaps } from './padding';
 import { readCsv } from './read-csv';
 
 const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
@@ -63,6 +64,8 @@ export function readSiteSeries(measurementDirectory: string, site: Site): DatedS
   const { series } = runToCompletion(parseSeriesFile(bytes, site.file));
   const treeIds = inferTreeIds(series.map(({ id, lineNumber }) => id ?? String(lineNumber)));
   return series.flatMap(({ firstYear, values }, index) =>
-    firstYear === null ? [] : { treeId: treeIds[index]!, firstYear, values },
+    firstYear === null
+      ? []
+      : { treeId: treeIds[index]!, firstYear, values: markPaddingAsGaps(values) },
   );
 }
