@@ -2,9 +2,9 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
-import { LIBRARY_PATH } from '../scripts/library/read-library';
 import { exitWithError } from './environment';
 import { FAULTS, startLibraryStandIn } from './library-stand-in';
+import { LIBRARY_PATH } from '../scripts/library/read-library';
 
 const PORT = 8010;
 const MASTER_IDS = ['eu-oak-upper-danube', 'eu-oak-baltic-maritime'];

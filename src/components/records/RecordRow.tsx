@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import type { Sample } from '@/domain/samples/sample';
 
 import { AppText } from '../AppText';
+import { SpeciesName } from './SpeciesName';
 import { Touchable } from '../controls/Touchable';
 import { StatusBadge } from '../feedback/Badges';
 import { CoreStrip } from '../graphics/CoreStrip';
 import { CardSection } from '../layout/Card';
 import { Row } from '../layout/Stack';
-import { SpeciesName } from './SpeciesName';
 
 type RecordRowProps = PropsWithChildren<{
   core: Pick<Sample, 'widthsUm' | 'pith' | 'barkEdge'>;
