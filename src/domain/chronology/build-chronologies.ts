@@ -2,7 +2,8 @@
 
 import { computeMean, computeRobustMean } from './means';
 import { findRuns, standardizeSeries } from './standardize';
-import type { Chronology, DatedSeries, StandardizedSeries } from './types';
+import type { Chronology, DatedSeries, StandardizedSeries, YearMean } from './types';
+import type { YearSpan } from '../years';
 
 /** The typical correlation between two trees of one site. */
 const INTER_TREE_CORRELATION = 0.4;
@@ -19,23 +20,30 @@ export function convertToIndices(logDeviations: readonly number[]): number[] {
   return ratios.map((ratio) => Math.max(1, Math.round((100 * ratio) / meanRatio)));
 }
 
-/** The deviations of all series in each year, from the first year of any to the last of any. */
-function collectYears(seriesList: readonly StandardizedSeries[]): {
-  firstYear: number;
-  years: number[][];
-} {
-  const firstYear = Math.min(...seriesList.map((series) => series.firstYear));
-  const endYear = Math.max(
-    ...seriesList.map((series) => series.firstYear + series.deviations.length),
-  );
-  const years = Array.from({ length: endYear - firstYear }, (): number[] => []);
-  for (const series of seriesList) {
-    for (let index = 0; index < series.deviations.length; index++) {
-      const deviation = series.deviations[index]!;
-      if (!Number.isNaN(deviation)) years[series.firstYear - firstYear + index]!.push(deviation);
+/** From the first year of any series to the last year of any. */
+export function getSeriesSpan(seriesList: readonly StandardizedSeries[]): YearSpan {
+  return {
+    startYear: Math.min(...seriesList.map((series) => series.firstYear)),
+    endYear: Math.max(
+      ...seriesList.map((series) => series.firstYear + series.deviations.length - 1),
+    ),
+  };
+}
+
+/** The deviations of all series in each year of the span. */
+function collectYears(
+  seriesList: readonly StandardizedSeries[],
+  { startYear, endYear }: YearSpan,
+): number[][] {
+  const years = Array.from({ length: endYear - startYear + 1 }, (): number[] => []);
+  for (const { firstYear, deviations } of seriesList) {
+    const lastYear = Math.min(endYear, firstYear + deviations.length - 1);
+    for (let year = Math.max(startYear, firstYear); year <= lastYear; year++) {
+      const deviation = deviations[year - firstYear]!;
+      if (!Number.isNaN(deviation)) years[year - startYear]!.push(deviation);
     }
   }
-  return { firstYear, years };
+  return years;
 }
 
 /** The cores of each tree, in the order of first appearance. */
@@ -51,43 +59,56 @@ export function groupCoresByTree(seriesList: readonly DatedSeries[]): DatedSerie
 export function standardizeTree(cores: readonly DatedSeries[]): StandardizedSeries | null {
   const runs = cores.flatMap((core) => standardizeSeries(core));
   if (runs.length <= 1) return runs[0] ?? null;
-  const { firstYear, years } = collectYears(runs);
+  const span = getSeriesSpan(runs);
+  const years = collectYears(runs, span);
   return {
-    firstYear,
+    firstYear: span.startYear,
     deviations: new Float64Array(years.map((deviations) => computeMean(deviations))),
     sensitivity: computeMean(runs.map((run) => run.sensitivity)),
   };
 }
 
 /**
- * The robust mean of the trees, one chronology for each unbroken span, oldest first. Thinly
- * replicated years are scaled down to the variance of the others (Osborn et al. 1997).
+ * The robust mean of the trees in each year of the span. Thinly replicated years are scaled down
+ * to the variance of the others (Osborn et al. 1997).
  */
+export function averageYears(trees: readonly StandardizedSeries[], span: YearSpan): YearMean[] {
+  return collectYears(trees, span).map((deviations) => ({
+    deviation: computeRobustMean(deviations) * Math.sqrt(computeSignalShare(deviations.length)),
+    treeCount: deviations.length,
+  }));
+}
+
+/** One chronology for each unbroken run of yearMeans, which cover the span of the trees. */
+export function assembleChronologies(
+  trees: readonly StandardizedSeries[],
+  yearMeans: readonly YearMean[],
+): Chronology[] {
+  const { startYear } = getSeriesSpan(trees);
+  return findRuns(yearMeans.length, (index) => yearMeans[index]!.treeCount > 0).map(
+    ({ start, end }) => {
+      const runMeans = yearMeans.slice(start, end);
+      const runTrees = trees.filter(
+        (tree) =>
+          tree.firstYear < startYear + end &&
+          tree.firstYear + tree.deviations.length > startYear + start,
+      );
+      const sensitivity = computeMean(runTrees.map((tree) => tree.sensitivity));
+      return {
+        firstYear: startYear + start,
+        lastYear: startYear + end - 1,
+        indices: convertToIndices(runMeans.map(({ deviation }) => deviation * sensitivity)),
+        sampleDepth: runMeans.map(({ treeCount }) => treeCount),
+        treeCount: runTrees.length,
+      };
+    },
+  );
+}
+
+/** The mean of the trees, one chronology for each unbroken span, oldest first. */
 export function averageTrees(trees: readonly StandardizedSeries[]): Chronology[] {
   if (trees.length === 0) return [];
-  const { firstYear, years } = collectYears(trees);
-  return findRuns(years.length, (index) => years[index]!.length > 0).map(({ start, end }) => {
-    const spanYears = years.slice(start, end);
-    const spanTrees = trees.filter(
-      (tree) =>
-        tree.firstYear < firstYear + end &&
-        tree.firstYear + tree.deviations.length > firstYear + start,
-    );
-    const sensitivity = computeMean(spanTrees.map((tree) => tree.sensitivity));
-    const logDeviations = spanYears.map(
-      (deviations) =>
-        computeRobustMean(deviations) *
-        Math.sqrt(computeSignalShare(deviations.length)) *
-        sensitivity,
-    );
-    return {
-      firstYear: firstYear + start,
-      lastYear: firstYear + end - 1,
-      indices: convertToIndices(logDeviations),
-      sampleDepth: spanYears.map((deviations) => deviations.length),
-      treeCount: spanTrees.length,
-    };
-  });
+  return assembleChronologies(trees, averageYears(trees, getSeriesSpan(trees)));
 }
 
 /** One chronology for each unbroken span of the series, oldest first. */

@@ -26,3 +26,6 @@ export type StandardizedSeries = {
   /** Root mean square of the year-to-year changes of the detrended log widths. */
   sensitivity: number;
 };
+
+/** The mean of the trees in one year, in units of their sensitivity; NaN when treeCount is 0. */
+export type YearMean = { deviation: number; treeCount: number };

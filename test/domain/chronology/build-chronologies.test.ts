@@ -87,6 +87,16 @@ describe('buildChronologies', () => {
       buildChronologies(seriesList),
     );
   });
+
+  test('gives the same result when the years are averaged in several steps', () => {
+    const seriesList = Array.from({ length: 120 }, (_, seed) =>
+      seed % 2 === 0 ? buildSeries(seed, 1400, 1499) : buildSeries(seed, 1520, 1619),
+    );
+
+    expect(runToCompletion(buildChronologiesIncrementally(seriesList))).toEqual(
+      buildChronologies(seriesList),
+    );
+  });
 });
 
 test('the smoothing spline halves a wave of the cutoff length', () => {
