@@ -12,6 +12,12 @@ import { MIN_OVERLAP_YEARS } from '../crossdating/overlap';
 /** The standard deviation of the true Fisher z of a match around its expected value. */
 const MATCH_Z_DEVIATION = 0.14;
 
+/**
+ * Multiplies the excess variance that Bartlett's formula gives. The worst chance matches are
+ * between cyclic series, and the formula alone understates them.
+ */
+const AUTOCORRELATION_PENALTY = 2;
+
 /** The prior weight of "no overlap at all"; that of the most plausible position is about 1. */
 const UNRELATED_PRIOR_WEIGHT = 100;
 
@@ -110,10 +116,9 @@ export function findAlignment(
     );
   const firstShift = referenceSpan.startYear - movingSpan.endYear + MIN_OVERLAP_YEARS - 1;
   const lastShift = referenceSpan.endYear - movingSpan.startYear - MIN_OVERLAP_YEARS + 1;
-  const varianceInflation = computeVarianceInflation(
-    moving.autocorrelations,
-    reference.autocorrelations,
-  );
+  const excessVariance =
+    computeVarianceInflation(moving.autocorrelations, reference.autocorrelations) - 1;
+  const varianceInflation = 1 + AUTOCORRELATION_PENALTY * excessVariance;
 
   let bestShift = 0;
   let bestLogWeight = -Infinity;

@@ -3,7 +3,12 @@
 import { type Cluster, createSingleton, sharesSample } from './cluster';
 import { describeGroup, findConflict } from './describe-group';
 import { formGroups } from './form-groups';
-import { createMasterMatches, getMastersById, type LibrarySearch } from './library-match';
+import {
+  createMasterMatches,
+  getMastersById,
+  type LibrarySearch,
+  limitConfidence,
+} from './library-match';
 import { computeTMatrix } from './t-matrix';
 import type {
   GenusDating,
@@ -14,7 +19,7 @@ import type {
 } from './types';
 import { createDateEstimator } from '../crossdating/estimate-date';
 import type { PreparedMaster } from '../crossdating/prepare-master';
-import type { DateEstimate, ProgressMonitor } from '../crossdating/types';
+import type { ProgressMonitor } from '../crossdating/types';
 
 const UNGROUPED_MATCH_COUNT = 5;
 
@@ -70,18 +75,11 @@ function dateAlone(
   search: LibrarySearch,
 ): UngroupedSample {
   const { id, widthsUm, acceptedDate } = singleton[0]!.sample;
-  const {
-    estimate: ownEstimate,
-    score,
-    rankedMasterIds,
-  } = search.estimateDate(widthsUm, singleton);
-  const estimate: DateEstimate =
-    ownEstimate.confidence === 'high' && score < MIN_UNGROUPED_SCORE
-      ? { ...ownEstimate, confidence: 'low', reason: 'weakEvidence' }
-      : ownEstimate;
+  const scoredEstimate = search.estimateDate(widthsUm, singleton);
+  const estimate = limitConfidence(scoredEstimate, MIN_UNGROUPED_SCORE);
   const masters = getMastersById(
     search.selectMasters(singleton),
-    rankedMasterIds.slice(0, UNGROUPED_MATCH_COUNT),
+    scoredEstimate.rankedMasterIds.slice(0, UNGROUPED_MATCH_COUNT),
   );
   const proposal = {
     sampleId: id,

@@ -1,11 +1,11 @@
 'worklet';
 
-import { type Cluster, sharesSample } from './cluster';
+import { type Cluster, type PlacedSignal, sharesSample } from './cluster';
 import {
   type LibraryMatch,
   type LibrarySearch,
   matchCluster,
-  placeReferenceMasters,
+  placeBestMasters,
 } from './library-match';
 import { addFittingClusters, removeMisfits } from './membership';
 import { mergeClusters } from './merge-clusters';
@@ -19,10 +19,10 @@ function hasSameMembers(first: Cluster, second: Cluster): boolean {
 /** Drops the members that do not fit, then adds the free clusters that do. Null if one is left. */
 function reviseGroup(
   { cluster, match }: MatchedCluster,
+  masters: readonly PlacedSignal[],
   freeClusters: readonly Cluster[],
   search: LibrarySearch,
 ): MatchedCluster | null {
-  const masters = placeReferenceMasters(cluster, match);
   const core = removeMisfits(cluster, masters);
   const misfits = cluster.filter((member) => !core.includes(member)).map((member) => [member]);
   const revised = addFittingClusters(core, masters, [...misfits, ...freeClusters]);
@@ -31,6 +31,23 @@ function reviseGroup(
     cluster: revised,
     match: hasSameMembers(revised, cluster) ? match : matchCluster(revised, search),
   };
+}
+
+/**
+ * The group as revised with the masters of its estimated year. A merely possible year may place
+ * the members only if the revised group then dates reliably; otherwise null.
+ */
+function reviseWithLibrary(
+  candidate: MatchedCluster,
+  freeClusters: readonly Cluster[],
+  search: LibrarySearch,
+): MatchedCluster | null {
+  const { cluster, match } = candidate;
+  if (match.estimate.confidence === 'none') return null;
+  const group = reviseGroup(candidate, placeBestMasters(cluster, match), freeClusters, search);
+  const isConfirmed =
+    match.estimate.confidence === 'high' || group?.match.estimate.confidence === 'high';
+  return isConfirmed ? group : null;
 }
 
 /**
@@ -53,12 +70,13 @@ export function formGroups(
     groups.every((group) => !sharesSample(group.cluster, cluster));
   candidates.forEach((cluster) => {
     if (!isFree(cluster)) return;
-    const match = matchCluster(cluster, search);
-    if (trialClusters.includes(cluster) && match.estimate.confidence !== 'high') return;
+    const candidate = { cluster, match: matchCluster(cluster, search) };
     const freeClusters = firmClusters.filter(
       (other) => isFree(other) && !sharesSample(other, cluster),
     );
-    const group = reviseGroup({ cluster, match }, freeClusters, search);
+    const group =
+      reviseWithLibrary(candidate, freeClusters, search) ??
+      (trialClusters.includes(cluster) ? null : reviseGroup(candidate, [], freeClusters, search));
     if (group !== null) groups.push(group);
   });
   return groups.sort((first, second) => second.cluster.length - first.cluster.length);

@@ -11,8 +11,15 @@ import type { Coordinates } from '../region';
 import { type Cluster, getSpan, type PlacedSignal } from './cluster';
 
 /** The best masters of a dated group join the mean that tests its members, as this many trees. */
-const REFERENCE_MASTER_COUNT = 5;
+const REFERENCE_MASTER_COUNT = 12;
 const REFERENCE_MASTER_WEIGHT = 3;
+
+/** Each of those masters weighs this share of the one that ranks before it. */
+const REFERENCE_WEIGHT_DECAY = 0.86;
+
+/** Two or three timbers date hardly more safely than one, and a site offers many such sets. */
+const MAX_SMALL_GROUP_SIZE = 3;
+const MIN_SMALL_GROUP_SCORE = 3;
 
 /** The library as one genus of one site sees it. */
 export type LibrarySearch = {
@@ -76,10 +83,27 @@ function estimateChronologyDate(
     : whole;
 }
 
+/** The estimate, which is at most possible when it scores below minimumScore. */
+export function limitConfidence(
+  { estimate, score }: ScoredEstimate,
+  minimumScore: number,
+): DateEstimate {
+  return estimate.confidence === 'high' && score < minimumScore
+    ? { ...estimate, confidence: 'low', reason: 'weakEvidence' }
+    : estimate;
+}
+
 export function matchCluster(cluster: Cluster, search: LibrarySearch): LibraryMatch {
   const chronology = buildClusterChronology(cluster);
-  const { estimate, rankedMasterIds } = estimateChronologyDate(chronology, cluster, search);
-  const rankedMasters = getMastersById(search.selectMasters(cluster), rankedMasterIds);
+  const scoredEstimate = estimateChronologyDate(chronology, cluster, search);
+  const estimate =
+    cluster.length <= MAX_SMALL_GROUP_SIZE
+      ? limitConfidence(scoredEstimate, MIN_SMALL_GROUP_SCORE)
+      : scoredEstimate.estimate;
+  const rankedMasters = getMastersById(
+    search.selectMasters(cluster),
+    scoredEstimate.rankedMasterIds,
+  );
   return { chronology, estimate, rankedMasters };
 }
 
@@ -87,10 +111,10 @@ export function overlapsMaster(values: number[], master: PreparedMaster, endYear
   return computeOverlap(values.length, master, endYear).yearCount >= MIN_OVERLAP_YEARS;
 }
 
-/** The best masters of a reliable match, on the year scale of the cluster; else none. */
-export function placeReferenceMasters(cluster: Cluster, match: LibraryMatch): PlacedSignal[] {
-  const { confidence, endYear } = match.estimate;
-  if (confidence !== 'high' || endYear === null) return [];
+/** The best masters at the estimated year, on the year scale of the cluster; none without a year. */
+export function placeBestMasters(cluster: Cluster, match: LibraryMatch): PlacedSignal[] {
+  const { endYear } = match.estimate;
+  if (endYear === null) return [];
   const span = getSpan(cluster);
   const yearOffset = endYear - span.endYear;
   const masters = match.rankedMasters
@@ -98,15 +122,22 @@ export function placeReferenceMasters(cluster: Cluster, match: LibraryMatch): Pl
     .filter((master) => overlapsMaster(match.chronology.indices, master, endYear));
   // Enough years on each side for a sample that is as long as the cluster.
   const margin = span.endYear - span.startYear;
-  return masters.map((master) => {
+  const weights = masters.map((_, rank) => REFERENCE_WEIGHT_DECAY ** rank);
+  const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
+  return masters.map((master, rank) => {
     const firstYear = master.firstYear - yearOffset;
     const startYear = Math.max(firstYear, span.startYear - margin);
     return {
       startYear,
       signal: master.signal.subarray(startYear - firstYear, span.endYear + margin - firstYear),
-      weight: REFERENCE_MASTER_WEIGHT / masters.length,
+      weight: (REFERENCE_MASTER_WEIGHT * weights[rank]!) / weightSum,
     };
   });
+}
+
+/** The masters that may vouch for a member: those of a reliable match only. */
+export function placeReferenceMasters(cluster: Cluster, match: LibraryMatch): PlacedSignal[] {
+  return match.estimate.confidence === 'high' ? placeBestMasters(cluster, match) : [];
 }
 
 export function createMasterMatches(

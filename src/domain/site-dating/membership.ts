@@ -16,8 +16,8 @@ import { MIN_OVERLAP_YEARS } from '../crossdating/overlap';
 import type { ErrorHypothesis } from '../crossdating/ring-errors';
 
 /** Alignment scores. Below the first a sample stays out; from the second it shares a "high". */
-const MIN_MEMBER_SCORE = 0.5;
-export const MIN_RELIABLE_SCORE = 2;
+const MIN_MEMBER_SCORE = -0.5;
+export const MIN_RELIABLE_SCORE = 0.8;
 
 /** A chance match of several samples would misdate them all, so it must score more. */
 export const MIN_MULTI_SAMPLE_SCORE = 4;

@@ -2,7 +2,7 @@
 
 import { computeSignalShare } from '../chronology/build-chronologies';
 import { computeMean } from '../chronology/means';
-import { computeProductSum } from '../crossdating/correlation';
+import { computeAutocorrelations } from '../crossdating/autocorrelation';
 import { computePrefixSquares, computePrefixSums } from '../crossdating/prefix-sums';
 import type { YearSpan } from '../years';
 import { type Cluster, getEndYear, getSpan, type PlacedSignal } from './cluster';
@@ -12,6 +12,9 @@ import { type Cluster, getEndYear, getSpan, type PlacedSignal } from './cluster'
  * pattern, they also match each other well at wrong positions.
  */
 const LAG_COUNT = 24;
+
+/** Added to the tree count that divides a year's sum, so that thin years count for less. */
+const SHRINKAGE_TREE_COUNT = 3.5;
 
 /** The estimated common signal of several series, with the running sums that a scan needs. */
 export type SignalMean = {
@@ -28,18 +31,6 @@ export type SignalMean = {
   autocorrelations: number[];
 };
 
-function computeLongAutocorrelations(values: Float64Array): number[] {
-  const sumLagProducts = (lag: number): number =>
-    computeProductSum(values, values, {
-      sampleStart: 0,
-      masterStart: lag,
-      yearCount: values.length - lag,
-    });
-  const squares = sumLagProducts(0) || 1;
-  return Array.from({ length: LAG_COUNT }, (_, index) => sumLagProducts(index + 1) / squares);
-}
-
-/** The mean of each year is shrunk by its share of signal, so that thin years count for less. */
 export function averageSignals(cluster: Cluster, masters: readonly PlacedSignal[]): SignalMean {
   const placements = [...cluster, ...masters];
   const { startYear, endYear } = getSpan(placements);
@@ -54,15 +45,16 @@ export function averageSignals(cluster: Cluster, masters: readonly PlacedSignal[
     }
   }
 
-  const signalShares = depths.map((depth) => computeSignalShare(depth));
-  const values = sums.map((sum, index) => (sum * signalShares[index]!) / (depths[index]! || 1));
+  const values = sums.map((sum, index) => sum / (depths[index]! + SHRINKAGE_TREE_COUNT));
   return {
     startYear,
     values,
     sampleSpan: getSpan(cluster),
     meanEndYear: computeMean(cluster.map((member) => getEndYear(member))),
     prefixSquares: computePrefixSquares(values),
-    prefixReliability: computePrefixSums(signalShares.map((share) => Math.sqrt(share))),
-    autocorrelations: computeLongAutocorrelations(values),
+    prefixReliability: computePrefixSums(
+      depths.map((depth) => Math.sqrt(computeSignalShare(depth))),
+    ),
+    autocorrelations: computeAutocorrelations(values, LAG_COUNT),
   };
 }
