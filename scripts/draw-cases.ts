@@ -1,6 +1,6 @@
 /**
  * npm run draw-cases -- <itrdb-directory> <output.jsonl>
- *   [--set dating|historic|ring-errors] [--sites <count>] [--seed <integer>]
+ *   [--set dating|historic|ring-errors|groups] [--sites <count>] [--seed <integer>]
  */
 import { parseArgs } from 'node:util';
 

@@ -1,19 +1,21 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-
 import type { DatedSeries } from '@/domain/chronology/types';
 
-import type { SampleCase } from './cases';
+import type { GroupCase, SampleCase } from './cases';
+import { drawTimbers } from './draw-timbers';
+import { createDrawIndex, type DrawIndex, shuffleItems } from './random';
 import type { Site } from '../library/read-itrdb';
 
-export const CASE_SETS = ['dating', 'historic', 'ring-errors'] as const;
+export const CASE_SETS = ['dating', 'historic', 'ring-errors', 'groups'] as const;
 type CaseSet = (typeof CASE_SETS)[number];
 
-const RING_COUNTS: Record<CaseSet, number[]> = {
+const RING_COUNTS: Record<Exclude<CaseSet, 'groups'>, number[]> = {
   dating: [50, 80, 120, 200],
   historic: [60, 90, 130],
   'ring-errors': [120, 200],
 };
+
+/** Seven timbers and one negative control. */
+const GROUP_SAMPLE_COUNT = 8;
 
 const LAST_HISTORIC_YEAR = 1649;
 
@@ -27,9 +29,6 @@ const FOREIGN_CONTROLS_IN_FIVE = 2;
 const ERROR_MARGIN_RINGS = 20;
 const ERROR_CANDIDATE_COUNT = 5;
 
-/** Returns a uniform integer from 0 to count − 1. */
-type DrawIndex = (count: number) => number;
-
 type Window = Pick<SampleCase, 'widthsUm' | 'expectedEndYear' | 'expectedRingError'>;
 
 type DrawOptions = {
@@ -38,11 +37,6 @@ type DrawOptions = {
   seed: number;
   readSeries: (site: Site) => DatedSeries[];
 };
-
-function shuffleItems<T>(items: T[], drawIndex: DrawIndex): T[] {
-  const remaining = [...items];
-  return items.flatMap(() => remaining.splice(drawIndex(remaining.length), 1));
-}
 
 /** Null when no series has ringCount rings up to lastYear, or the drawn window has a gap. */
 function drawWindow(
@@ -89,10 +83,9 @@ function listEligibleSites(sites: Site[], caseSet: CaseSet): Site[] {
 }
 
 /** Tuning cases from the library's own sites, each leaving its site out. The seed fixes the draw. */
-export function drawCases(sites: Site[], options: DrawOptions): SampleCase[] {
+export function drawCases(sites: Site[], options: DrawOptions): (SampleCase | GroupCase)[] {
   const { caseSet, readSeries } = options;
-  const generator = xoroshiro128plus(options.seed);
-  const drawIndex: DrawIndex = (count) => uniformInt(generator, 0, count - 1);
+  const drawIndex = createDrawIndex(options.seed);
   const lastYear = caseSet === 'historic' ? LAST_HISTORIC_YEAR : Infinity;
 
   function drawControl(site: Site, { widthsUm }: Window): Window {
@@ -105,8 +98,15 @@ export function drawCases(sites: Site[], options: DrawOptions): SampleCase[] {
     return { widthsUm: foreignWindow?.widthsUm ?? widthsUm.toReversed(), expectedEndYear: null };
   }
 
-  function drawSiteWindows(site: Site): Window[] {
+  function drawGroup(site: Site, seriesList: DatedSeries[]): { samples: Window[] }[] {
+    const [first, ...others] = drawTimbers(seriesList, GROUP_SAMPLE_COUNT, drawIndex) ?? [];
+    if (first === undefined) return [];
+    return [{ samples: shuffleItems([drawControl(site, first), ...others], drawIndex) }];
+  }
+
+  function drawSiteCases(site: Site): (Window | { samples: Window[] })[] {
     const seriesList = readSeries(site);
+    if (caseSet === 'groups') return drawGroup(site, seriesList);
     return RING_COUNTS[caseSet].flatMap((ringCount) => {
       const window = drawWindow(seriesList, ringCount, lastYear, drawIndex);
       if (window === null) return [];
@@ -119,13 +119,13 @@ export function drawCases(sites: Site[], options: DrawOptions): SampleCase[] {
   return shuffleItems(listEligibleSites(sites, caseSet), drawIndex)
     .slice(0, options.siteCount)
     .flatMap((site) =>
-      drawSiteWindows(site).map((window) => ({
+      drawSiteCases(site).map((caseFields) => ({
         region: site.region,
         species: site.species,
         lat: site.latitude,
         lon: site.longitude,
         excludedSiteCode: site.code,
-        ...window,
+        ...caseFields,
       })),
     )
     .map((fields, id) => ({ id, ...fields }));

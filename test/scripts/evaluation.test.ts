@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { buildMaster, buildMatchingWidths, buildWidths } from '@test/support/records';
 
-import { readCases } from '../../scripts/evaluation/cases';
+import { type GroupCase, readCases, type SampleCase } from '../../scripts/evaluation/cases';
 import { drawCases } from '../../scripts/evaluation/draw-cases';
 import { createSamplePredictor } from '../../scripts/evaluation/predict';
 import { computeRates, type Outcome } from '../../scripts/evaluation/scores';
@@ -127,12 +127,32 @@ describe('drawCases', () => {
   });
 
   test('pairs each dated window with a control, and leaves the site out', () => {
-    const [real, control] = drawCases(sites, { ...options, caseSet: 'historic' });
+    const [real, control] = drawCases(sites, { ...options, caseSet: 'historic' }) as SampleCase[];
 
     expect(real).toMatchObject({
       expectedEndYear: real!.widthsUm.at(-1),
       excludedSiteCode: expect.stringMatching(/^S\d+$/),
     });
     expect(control).toMatchObject({ expectedEndYear: null, widthsUm: real!.widthsUm.toReversed() });
+  });
+
+  test('draws a group of seven dated timbers and one control', () => {
+    const readSeries = () =>
+      Array.from({ length: 8 }, (_, index) => ({ treeId: `T${index}`, firstYear: 1401, values }));
+
+    const [group] = drawCases(sites, { ...options, readSeries, caseSet: 'groups' }) as GroupCase[];
+
+    const { samples } = group!;
+    expect(samples.filter((sample) => sample.expectedEndYear === null)).toHaveLength(1);
+    expect(
+      samples.filter((sample) => sample.expectedEndYear === sample.widthsUm.at(-1)),
+    ).toHaveLength(7);
+  });
+
+  test('draws no group from the cores of one tree', () => {
+    const readSeries = () =>
+      Array.from({ length: 8 }, () => ({ treeId: 'T', firstYear: 1401, values }));
+
+    expect(drawCases(sites, { ...options, readSeries, caseSet: 'groups' })).toEqual([]);
   });
 });
