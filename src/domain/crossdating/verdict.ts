@@ -56,7 +56,8 @@ function judgeBestYear(best: YearHypothesis, rivals: YearHypothesis[], remainder
     .sort((first, second) => second.evidence - first.evidence)
     .map(({ endYear }) => endYear);
   const isClearWithoutRivals = Math.log(best.evidence / remainder) >= HIGH_CONFIDENCE_SCORE;
-  const isContested = isClearWithoutRivals && alternativeEndYears.length > 0;
+  const hasProbableRival = rivals.some(({ evidence }) => evidence > remainder);
+  const isContested = (isClearWithoutRivals || hasProbableRival) && alternativeEndYears.length > 0;
   const confidence = score >= LOW_CONFIDENCE_SCORE ? 'low' : 'none';
   return {
     ...verdict,
