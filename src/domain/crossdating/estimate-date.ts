@@ -1,14 +1,16 @@
 'worklet';
 
-import { rankMasters, selectSupportingMasterIds } from './master-ranking';
+import { computeCorroboration } from './corroboration';
+import { type RankedMaster, rankMasters, selectSupportingMasterIds } from './master-ranking';
 import { buildNeighborhoodReference } from './neighborhood-reference';
 import { computePositionStatistics } from './position-statistics';
 import type { PreparedMaster } from './prepare-master';
 import type { Reference } from './reference';
 import { correctWidths, type ErrorHypothesis, findErrorHypotheses } from './ring-errors';
+import { selectHighest } from './select-highest';
 import type { CrossDatingRequest, ProgressMonitor, RingError, ScoredEstimate } from './types';
 import { reachVerdict, type Verdict } from './verdict';
-import { computeYearlyEvidence } from './yearly-evidence';
+import { computeYearlyEvidence, type YearlyEvidence } from './yearly-evidence';
 
 /** Gives null when the monitor cancels. */
 export type DateEstimator = (
@@ -25,14 +27,27 @@ function describeRingError(
   return { kind, ringIndex, correctedEndYear, correctedT, masterId: master.id };
 }
 
+/** Empty when no master overlaps the sample at any year. */
+function rankAtBestYear(
+  { ratios, firstEndYear }: YearlyEvidence,
+  widthsUm: number[],
+  masters: readonly PreparedMaster[],
+): RankedMaster[] {
+  const [bestIndex] = selectHighest(ratios, 1);
+  return bestIndex === undefined ? [] : rankMasters(widthsUm, firstEndYear + bestIndex, masters);
+}
+
 function describeVerdict(
   verdict: Verdict,
+  unbrokenRanking: RankedMaster[],
   widthsUm: number[],
   masters: readonly PreparedMaster[],
 ): ScoredEstimate {
   const { bestEndYear, confidence, reason, alternativeEndYears, error } = verdict;
   const datedWidthsUm = error ? correctWidths(widthsUm, error) : widthsUm;
-  const ranking = bestEndYear === null ? [] : rankMasters(datedWidthsUm, bestEndYear, masters);
+  const ranking = error
+    ? rankMasters(datedWidthsUm, error.correctedEndYear, masters)
+    : unbrokenRanking;
   const [best] = ranking;
   const rankedMasters = new Set([...ranking.map(({ master }) => master), ...masters]);
   return {
@@ -63,8 +78,10 @@ export function createDateEstimator(masters: readonly PreparedMaster[]): DateEst
   return (request, monitor) => {
     const evidence = computeYearlyEvidence(request, masters, getNeighborhood, monitor);
     if (evidence === null) return null;
-    const verdict = reachVerdict(evidence, findErrorHypotheses(evidence));
-    return describeVerdict(verdict, request.widthsUm, masters);
+    const ranking = rankAtBestYear(evidence, request.widthsUm, masters);
+    const corroboration = request.isMean ? 0 : computeCorroboration(request.widthsUm, ranking);
+    const verdict = reachVerdict(evidence, findErrorHypotheses(evidence), corroboration);
+    return describeVerdict(verdict, ranking, request.widthsUm, masters);
   };
 }
 

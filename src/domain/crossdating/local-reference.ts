@@ -20,7 +20,7 @@ const SITE_VARIANCE = 0.3;
 const BLOCK_YEARS = 10;
 const BLOCK_MASTER_COUNT = 16;
 
-const MATCH_PRIOR: MatchPrior = { mean: 0.8, standardDeviation: 0.2 };
+const MATCH_PRIOR: MatchPrior = { mean: 0.9, standardDeviation: 0.2 };
 
 type GrowthSite = { point: Point; speciesKey: string | null };
 

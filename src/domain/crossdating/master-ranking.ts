@@ -1,7 +1,7 @@
 'worklet';
 
 import { computeCorrelation, computeTValue } from './correlation';
-import { computeOverlap, MIN_OVERLAP_YEARS } from './overlap';
+import { computeOverlap, MIN_OVERLAP_YEARS, type Overlap } from './overlap';
 import type { PreparedMaster } from './prepare-master';
 import { whitenSeries } from './whitening';
 
@@ -10,7 +10,7 @@ const MIN_SUPPORTING_T = 3;
 /** The most masters that an estimate lists and that a run keeps a table for. */
 export const MAX_MATCH_COUNT = 25;
 
-type RankedMaster = { master: PreparedMaster; t: number };
+export type RankedMaster = { master: PreparedMaster; overlap: Overlap; r: number; t: number };
 
 /** The masters that overlap values at endYear by 30 years, by descending t of whitened series. */
 export function rankMasters(
@@ -24,7 +24,7 @@ export function rankMasters(
       const overlap = computeOverlap(values.length, master, endYear);
       if (overlap.yearCount < MIN_OVERLAP_YEARS) return [];
       const r = computeCorrelation(signal, master.signal, overlap);
-      return r === null ? [] : { master, t: computeTValue(r, overlap.yearCount) };
+      return r === null ? [] : { master, overlap, r, t: computeTValue(r, overlap.yearCount) };
     })
     .sort((first, second) => second.t - first.t);
 }

@@ -14,7 +14,7 @@ import type { Reference } from './reference';
  * Added to the prior weight that covers a year before dividing by it. Without it, a year that one
  * remote master covers would claim that the timber must come from there.
  */
-const UNCOVERED_WEIGHT = 0.1;
+const UNCOVERED_WEIGHT = 0.2;
 
 /** Likelihood ratios summed over alternative origins of the timber, one element an end year. */
 export type Mixture = {

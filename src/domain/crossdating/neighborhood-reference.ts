@@ -20,7 +20,7 @@ const HALF_RELIABILITY_WEIGHT = 0.23;
 /** Added to the overlap, which shrinks the agreement of masters that share few years. */
 const AGREEMENT_SHRINKAGE_YEARS = 10;
 
-const MATCH_PRIOR: MatchPrior = { mean: 0.55, standardDeviation: 0.2 };
+const MATCH_PRIOR: MatchPrior = { mean: 0.6, standardDeviation: 0.2 };
 
 /** In overlap, the centre master takes the place of the sample. */
 type Member = { master: PreparedMaster; overlap: Overlap; weight: number };

@@ -99,6 +99,8 @@ export type CrossDatingRequest = {
   location: Coordinates | null;
   /** No later end year is proposed. */
   currentYear: number;
+  /** widthsUm is a mean of several timbers. It gets no corroboration, which is fitted on single ones. */
+  isMean?: boolean;
 };
 
 export type CrossDatingResult = {

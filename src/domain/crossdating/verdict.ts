@@ -44,7 +44,7 @@ function findProbableError(
   return score >= RING_ERROR_SCORE ? bestError : null;
 }
 
-/** rivals are the strongest hypotheses with another end year; remainder is all other evidence. */
+/** rivals are the strongest hypotheses with another end year; remainder is the weight of chance. */
 function judgeBestYear(best: YearHypothesis, rivals: YearHypothesis[], remainder: number): Verdict {
   const score = Math.log(best.evidence / (remainder + sumEvidence(rivals)));
   const verdict = { bestEndYear: best.endYear, score, error: null };
@@ -72,11 +72,13 @@ function judgeBestYear(best: YearHypothesis, rivals: YearHypothesis[], remainder
 
 /**
  * Weighs the best end year against other years, ring errors and a date outside the library. errors
- * is in descending order of evidence.
+ * is in descending order of evidence. corroboration is the log odds for the best year against a
+ * chance match, so it leaves the rivals as they are.
  */
 export function reachVerdict(
   { ratios, firstEndYear }: YearlyEvidence,
   errors: ErrorHypothesis[],
+  corroboration: number,
 ): Verdict {
   const topIndices = selectHighest(ratios, 1 + MAX_ALTERNATIVE_COUNT);
   const [best, ...otherTopYears] = topIndices.map((index) => ({
@@ -101,7 +103,8 @@ export function reachVerdict(
   const shiftedYears = errors
     .map(({ correctedEndYear, evidence }) => ({ endYear: correctedEndYear, evidence }))
     .filter(({ endYear }) => endYear !== best.endYear);
-  const verdict = judgeBestYear(best, [...otherTopYears, ...shiftedYears], remainder);
+  const rivals = [...otherTopYears, ...shiftedYears];
+  const verdict = judgeBestYear(best, rivals, remainder / Math.exp(corroboration));
 
   const error = findProbableError(errors, remainder + sumEvidence([best, ...otherTopYears]));
   if (error === null) return verdict;

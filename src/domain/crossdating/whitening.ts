@@ -10,6 +10,10 @@ const LOG_OFFSET_SHARE = 0.5;
 const TREND_DECAY = 0.68;
 const VARIANCE_DECAY = 0.85;
 
+/** The slow variation is the difference of two smoothings with these decays. */
+const SLOW_VARIATION_DECAY = 0.85;
+const AGE_TREND_DECAY = 0.95;
+
 /** The share of last year's deviation that a tree carries over, whatever the climate. */
 const PERSISTENCE = 0.3;
 
@@ -57,9 +61,13 @@ function standardizeValues(values: Float64Array): Float64Array {
   return values.map((value) => (value - mean) * scale);
 }
 
-function removeTrend(values: ArrayLike<number>): Float64Array {
+function computeOffsetLogarithms(values: ArrayLike<number>): Float64Array {
   const offset = LOG_OFFSET_SHARE * computeAverage(values) || 1;
-  const logarithms = new Float64Array(values).map((value) => Math.log(value + offset));
+  return new Float64Array(values).map((value) => Math.log(value + offset));
+}
+
+function removeTrend(values: ArrayLike<number>): Float64Array {
+  const logarithms = computeOffsetLogarithms(values);
   const trend = smoothSeries(logarithms, TREND_DECAY);
   return logarithms.map((logarithm, index) => logarithm - trend[index]!);
 }
@@ -95,4 +103,13 @@ export function whitenSeries(values: ArrayLike<number>): Float64Array {
   const residuals = standardizeValues(removePersistence(removeTrend(values)));
   const stabilized = standardizeValues(stabilizeVariance(residuals));
   return standardizeValues(stabilized.map((value) => Math.tanh(value / OUTLIER_LIMIT)));
+}
+
+/** The variation over decades that whitenSeries removes, with zero mean and unit variance. */
+export function extractSlowVariation(values: ArrayLike<number>): Float64Array {
+  const logarithms = computeOffsetLogarithms(values);
+  const ageTrend = smoothSeries(logarithms, AGE_TREND_DECAY);
+  return standardizeValues(
+    smoothSeries(logarithms, SLOW_VARIATION_DECAY).map((value, index) => value - ageTrend[index]!),
+  );
 }

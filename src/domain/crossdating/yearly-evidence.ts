@@ -18,7 +18,7 @@ const PRIOR_RANGE_KM = 80;
 /** The prior weight that a master keeps at any distance, which lets imported timber date. */
 const IMPORT_WEIGHT = 0.002;
 
-const OTHER_SPECIES_WEIGHT = 0.2;
+const OTHER_SPECIES_WEIGHT = 0.05;
 
 /** With a location, the prior probability that the interpolated signal describes the timber best. */
 const LOCAL_REFERENCE_SHARE = 0.6;

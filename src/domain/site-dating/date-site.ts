@@ -60,7 +60,13 @@ function createLibrarySearch(
           ? estimateWithAllMasters
           : createDateEstimator(selectedMasters);
       const scoredEstimate = estimateDate(
-        { widthsUm, species: cluster[0]!.sample.species, location, currentYear },
+        {
+          widthsUm,
+          species: cluster[0]!.sample.species,
+          location,
+          currentYear,
+          isMean: cluster.length > 1,
+        },
         { isCancelled, reportProgress: () => {} },
       );
       if (scoredEstimate === null) throw new Error(CANCELLATION_MESSAGE);

@@ -1,29 +1,12 @@
 import { crossDateSample } from '@/domain/crossdating/cross-date-sample';
-import { type PreparedMaster, prepareMaster } from '@/domain/crossdating/prepare-master';
-import type { CrossDatingRequest, ReferenceMaster } from '@/domain/crossdating/types';
+import { estimateDate } from '@/domain/crossdating/estimate-date';
+import type { PreparedMaster } from '@/domain/crossdating/prepare-master';
+import type { CrossDatingRequest } from '@/domain/crossdating/types';
 
+import { createMaster, VIENNA } from './masters';
 import { createNoise, createWidths, getClimate } from './series';
 
 const MONITOR = { reportProgress: () => {}, isCancelled: () => false };
-const VIENNA = { lat: 48.2, lon: 16.4 };
-
-function createMaster(number: number, overrides: Partial<ReferenceMaster> = {}) {
-  return prepareMaster({
-    id: `site-${number}`,
-    version: 1,
-    scientificName: 'Quercus robur',
-    chronologyType: 'site',
-    firstYear: 1301,
-    indices: new Float64Array(createWidths(getClimate(1301, 1800), 0.6, 100 + number)),
-    sampleDepth: null,
-    treeCount: 20,
-    lat: VIENNA.lat + number,
-    lon: VIENNA.lon,
-    siteCodes: [`SITE${number}`],
-    ...overrides,
-  });
-}
-
 const MASTERS = [1, 2, 3].map((number) => createMaster(number));
 const WIDTHS_UM = createWidths(getClimate(1450, 1589), 0.9, 2);
 
@@ -109,6 +92,19 @@ describe('date estimate', () => {
       confidence: 'none',
       reason: 'noOverlap',
     });
+  });
+
+  test('adds corroboration to the score of a timber but not of a mean', () => {
+    const request = {
+      widthsUm: createWidths(createNoise(7, 140)),
+      species: 'oak',
+      location: null,
+      currentYear: 2026,
+    };
+    const getScore = (isMean: boolean) =>
+      estimateDate({ ...request, isMean }, MASTERS, MONITOR)!.score;
+
+    expect(getScore(false)).toBeLessThan(getScore(true));
   });
 
   test('proposes no year after the current one', () => {
