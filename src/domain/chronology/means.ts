@@ -6,8 +6,10 @@ const BIWEIGHT_TUNING_CONSTANT = 9;
 /** Below this count the median absolute deviation is too unstable to identify an outlier. */
 const MIN_BIWEIGHT_COUNT = 6;
 
-export function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+export function computeMean(values: ArrayLike<number>): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sum += values[index]!;
+  return sum / values.length;
 }
 
 function computeMedian(values: readonly number[]): number {

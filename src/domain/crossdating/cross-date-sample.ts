@@ -1,8 +1,7 @@
 'worklet';
 
-import { computeCandidateTable } from './candidate-table';
-import { computeDistanceKm, getCoordinates } from './distance';
 import { estimateDate } from './estimate-date';
+import { createMasterMatches } from './master-matches';
 import { MAX_MATCH_COUNT } from './master-ranking';
 import type { PreparedMaster } from './prepare-master';
 import type { CrossDatingRequest, CrossDatingResult, ProgressMonitor } from './types';
@@ -18,14 +17,12 @@ export function crossDateSample(
 
   const { estimate, rankedMasterIds } = scoredEstimate;
   const mastersById = new Map(masters.map((master) => [master.id, master]));
-  const matches = rankedMasterIds.slice(0, MAX_MATCH_COUNT).map((masterId) => {
-    const master = mastersById.get(masterId)!;
-    const site = getCoordinates(master);
-    return {
-      masterId,
-      candidates: computeCandidateTable(request.widthsUm, master, estimate.endYear),
-      distanceKm: site && request.location ? computeDistanceKm(request.location, site) : null,
-    };
-  });
+  const bestMasters = rankedMasterIds.slice(0, MAX_MATCH_COUNT).map((id) => mastersById.get(id)!);
+  const matches = createMasterMatches(
+    request.widthsUm,
+    estimate.endYear,
+    bestMasters,
+    request.location,
+  );
   return { estimate, matches };
 }

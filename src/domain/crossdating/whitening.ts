@@ -2,6 +2,7 @@
 
 import { computeAutocorrelations } from './autocorrelation';
 import { MIN_SQUARED_DEVIATION } from './correlation';
+import { computeMean } from '../chronology/means';
 
 /** Added to every value before the logarithm, as a share of the mean, so that a zero is no outlier. */
 const LOG_OFFSET_SHARE = 0.5;
@@ -26,12 +27,6 @@ const VARIANCE_FLOOR = 0.05;
 /** No year counts for more than this many standard deviations. */
 const OUTLIER_LIMIT = 2.5;
 
-function computeAverage(values: ArrayLike<number>): number {
-  let sum = 0;
-  for (let index = 0; index < values.length; index++) sum += values[index]!;
-  return sum / values.length;
-}
-
 /** A two-sided exponential moving average, normalized by the weights that fall inside the series. */
 function smoothSeries(values: Float64Array, decay: number): Float64Array {
   const count = values.length;
@@ -55,14 +50,14 @@ function smoothSeries(values: Float64Array, decay: number): Float64Array {
 
 /** Zero mean and unit variance; all zeros for a constant series. */
 function standardizeValues(values: Float64Array): Float64Array {
-  const mean = computeAverage(values);
+  const mean = computeMean(values);
   const squares = values.reduce((sum, value) => sum + (value - mean) * (value - mean), 0);
   const scale = squares < MIN_SQUARED_DEVIATION ? 0 : Math.sqrt(values.length / squares);
   return values.map((value) => (value - mean) * scale);
 }
 
 function computeOffsetLogarithms(values: ArrayLike<number>): Float64Array {
-  const offset = LOG_OFFSET_SHARE * computeAverage(values) || 1;
+  const offset = LOG_OFFSET_SHARE * computeMean(values) || 1;
   return new Float64Array(values).map((value) => Math.log(value + offset));
 }
 

@@ -3,12 +3,7 @@
 import { type Cluster, createSingleton, sharesSample } from './cluster';
 import { describeGroup, findConflict } from './describe-group';
 import { formGroups } from './form-groups';
-import {
-  createMasterMatches,
-  getMastersById,
-  type LibrarySearch,
-  limitConfidence,
-} from './library-match';
+import { getMastersById, type LibrarySearch, limitConfidence } from './library-match';
 import { computeTMatrix } from './t-matrix';
 import type {
   GenusDating,
@@ -18,6 +13,7 @@ import type {
   UngroupedSample,
 } from './types';
 import { createDateEstimator } from '../crossdating/estimate-date';
+import { createMasterMatches } from '../crossdating/master-matches';
 import type { PreparedMaster } from '../crossdating/prepare-master';
 import type { ProgressMonitor } from '../crossdating/types';
 

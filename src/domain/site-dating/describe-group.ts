@@ -3,11 +3,12 @@
 import { type Cluster, getEndYear, getSpan } from './cluster';
 import type { MatchedCluster } from './form-groups';
 import { resolveGroupDate } from './group-date';
-import { createMasterMatches, type LibrarySearch, placeReferenceMasters } from './library-match';
+import { type LibrarySearch, placeReferenceMasters } from './library-match';
 import { proposeMemberDate } from './member-proposal';
 import { assessMembers } from './membership';
 import type { DateConflict, GroupMember, SampleProposal, SiteGroup } from './types';
 import { averageTrees, standardizeTree } from '../chronology/build-chronologies';
+import { createMasterMatches } from '../crossdating/master-matches';
 import { rankMasters } from '../crossdating/master-ranking';
 import { computePositionStatistics } from '../crossdating/position-statistics';
 
@@ -52,7 +53,9 @@ export function describeGroup(
     const { acceptedDate } = member.sample;
     if (acceptedDate === null) return [];
     const endYear = acceptedDate.endYear + span.endYear - getEndYear(member);
-    return { ...acceptedDate, endYear, isFitReliable: fits[index]!.isReliable };
+    // If the group would end in the future, the anchor's date or its fit is wrong.
+    const confidence = endYear > search.currentYear ? 'low' : acceptedDate.confidence;
+    return { endYear, confidence, isFitReliable: fits[index]!.isReliable };
   });
   const { estimate, basis } = resolveGroupDate(match.estimate, anchors);
 

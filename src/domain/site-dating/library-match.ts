@@ -2,11 +2,9 @@
 
 import { buildChronologies } from '../chronology/build-chronologies';
 import type { Chronology } from '../chronology/types';
-import { computeCandidateTable } from '../crossdating/candidate-table';
-import { computeDistanceKm, getCoordinates } from '../crossdating/distance';
 import { computeOverlap, MIN_OVERLAP_YEARS } from '../crossdating/overlap';
 import type { PreparedMaster } from '../crossdating/prepare-master';
-import type { DateEstimate, MasterMatch, ScoredEstimate } from '../crossdating/types';
+import type { DateEstimate, ScoredEstimate } from '../crossdating/types';
 import type { Coordinates } from '../region';
 import { type Cluster, getSpan, type PlacedSignal } from './cluster';
 
@@ -138,20 +136,4 @@ export function placeBestMasters(cluster: Cluster, match: LibraryMatch): PlacedS
 /** The masters that may vouch for a member: those of a reliable match only. */
 export function placeReferenceMasters(cluster: Cluster, match: LibraryMatch): PlacedSignal[] {
   return match.estimate.confidence === 'high' ? placeBestMasters(cluster, match) : [];
-}
-
-export function createMasterMatches(
-  values: number[],
-  endYear: number | null,
-  masters: PreparedMaster[],
-  location: Coordinates | null,
-): MasterMatch[] {
-  return masters.map((master) => {
-    const site = getCoordinates(master);
-    return {
-      masterId: master.id,
-      candidates: computeCandidateTable(values, master, endYear),
-      distanceKm: site && location ? computeDistanceKm(location, site) : null,
-    };
-  });
 }

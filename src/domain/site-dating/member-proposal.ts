@@ -1,14 +1,15 @@
 'worklet';
 
+import { overlapsMaster } from './library-match';
+import type { MemberFit } from './membership';
+import type { SampleProposal } from './types';
 import { computePositionStatistics } from '../crossdating/position-statistics';
 import type { PreparedMaster } from '../crossdating/prepare-master';
 import { correctWidths, type ErrorHypothesis } from '../crossdating/ring-errors';
 import type { DateEstimate, RingError } from '../crossdating/types';
 import type { Coordinates } from '../region';
 import { getEndYear, type PlacedSample } from './cluster';
-import { createMasterMatches, overlapsMaster } from './library-match';
-import type { MemberFit } from './membership';
-import type { SampleProposal } from './types';
+import { createMasterMatches } from '../crossdating/master-matches';
 
 const MEMBER_MATCH_COUNT = 3;
 

@@ -183,6 +183,14 @@ describe('dated samples', () => {
     expect(listDates(groups[0]!)[2]).toEqual(['c', 1525, confidence]);
   });
 
+  test('give no reliable date to a group that would end in the future', () => {
+    const samples = anchorTimbers({ a: { endYear: 2020, confidence: 'high' } });
+
+    const { groups } = dateGenus(samples, { masters: [unrelatedMaster] });
+
+    expect(listDates(groups[0]!)[2]).toEqual(['c', 2045, 'low']);
+  });
+
   test('conflict with a reliable library date, which loses its high confidence', () => {
     const samples = anchorTimbers({ a: { endYear: 1400, confidence: 'low' } });
 
