@@ -96,5 +96,13 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*', 'node:*'] }],
     },
   },
+  {
+    // The worklet runtime has no block scoping, so a shadowing variable overwrites the outer one.
+    files: [
+      'src/domain/{chronology,crossdating,site-dating}/*.ts',
+      'src/services/analysis-runner/*.ts',
+    ],
+    rules: { 'no-shadow': ['error', { hoist: 'all' }] },
+  },
   { files: ['app/**/*.tsx'], rules: { 'max-lines': ['error', 30] } },
 ]);

@@ -57,8 +57,8 @@ function correlateWithConsensus(
         weight * master.reliability[masterStart + index]! * masterValues[index]!;
     }
   }
-  const overlap = { sampleStart: 0, masterStart: 0, yearCount: values.length };
-  return computeCorrelation(values, consensus, overlap) ?? 0;
+  const fullOverlap = { sampleStart: 0, masterStart: 0, yearCount: values.length };
+  return computeCorrelation(values, consensus, fullOverlap) ?? 0;
 }
 
 /**
