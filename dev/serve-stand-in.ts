@@ -1,10 +1,7 @@
 /** Serves the two oak masters, with an optional fault, in place of the Django server. */
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-
 import { exitWithError } from './environment';
 import { FAULTS, startLibraryStandIn } from './library-stand-in';
-import { LIBRARY_PATH } from '../scripts/library/read-library';
+import { readLibraryRecords } from '../scripts/library/read-library';
 
 const PORT = 8010;
 const MASTER_IDS = ['eu-oak-upper-danube', 'eu-oak-baltic-maritime'];
@@ -13,11 +10,7 @@ const fault =
   FAULTS.find((name) => name === (process.argv[2] ?? 'none')) ??
   exitWithError(`Usage: npm run library-stand-in -- [${FAULTS.join('|')}]`);
 
-const records = gunzipSync(readFileSync(LIBRARY_PATH))
-  .toString()
-  .trimEnd()
-  .split('\n')
-  .map((line) => JSON.parse(line) as { id: string })
+const records = readLibraryRecords()
   .filter(({ id }) => MASTER_IDS.includes(id))
   .map((record, index) => ({ ...record, version: index + 1 }));
 

@@ -9,8 +9,8 @@ import {
   keepNearest,
   type Prediction,
   type PredictionOptions,
-  SILENT_MONITOR,
 } from './predict';
+import { SILENT_MONITOR } from '../silent-monitor';
 
 /** What a prediction may read of a group case: no expected value. */
 type GroupInput = CaseSite & { samples: { widthsUm: number[] }[] };

@@ -6,6 +6,7 @@ import { selectDefaultMasters } from '@/domain/masters/default-selection';
 import type { Master } from '@/domain/masters/master';
 
 import type { CaseSite, SampleCase } from './cases';
+import { SILENT_MONITOR } from '../silent-monitor';
 
 export type Prediction = {
   id: SampleCase['id'];
@@ -23,8 +24,6 @@ export type PredictionOptions = {
 
 /** What a prediction may read of a case: no expected value. */
 type SampleInput = CaseSite & Pick<SampleCase, 'widthsUm'>;
-
-export const SILENT_MONITOR = { reportProgress: (): void => {}, isCancelled: (): boolean => false };
 
 /** Returns a function that gives the app's default selection without the case's excluded site. */
 export function createMasterSelector(library: Master[]): (site: CaseSite) => PreparedMaster[] {

@@ -12,7 +12,7 @@ export function computeMean(values: ArrayLike<number>): number {
   return sum / values.length;
 }
 
-function computeMedian(values: readonly number[]): number {
+export function computeMedian(values: readonly number[]): number {
   const sorted = new Float64Array(values).sort();
   return (sorted[(sorted.length - 1) >> 1]! + sorted[sorted.length >> 1]!) / 2;
 }

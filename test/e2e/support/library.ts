@@ -1,18 +1,13 @@
 import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
 
-import type { components } from '@/services/library-client/api.generated';
+import { type MasterRecord, readLibraryRecords } from '../../../scripts/library/read-library';
 
-export type MasterRecord = components['schemas']['Master'];
+export type { MasterRecord };
 
-export const LIBRARY_RECORDS: MasterRecord[] = gunzipSync(
-  readFileSync('server/masters/data/masters.jsonl.gz'),
-)
-  .toString()
-  .trim()
-  .split('\n')
-  .map((line, index) => ({ ...JSON.parse(line), version: index + 1 }));
+export const LIBRARY_RECORDS = readLibraryRecords().map((record, index) => ({
+  ...record,
+  version: index + 1,
+}));
 
 /** The regional masters and the European oak sites: real, and quick to download. */
 export const SMALL_LIBRARY = LIBRARY_RECORDS.filter(

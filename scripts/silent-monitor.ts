@@ -1,0 +1,6 @@
+import type { ProgressMonitor } from '@/domain/crossdating/types';
+
+export const SILENT_MONITOR: ProgressMonitor = {
+  reportProgress: () => {},
+  isCancelled: () => false,
+};
