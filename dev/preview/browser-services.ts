@@ -32,6 +32,7 @@ export const browserNetworkMonitor: NetworkMonitor = { isOffline: async () => !n
 
 /** Asks for the browser's permission, and logs the reminder in place of scheduling it. */
 export const browserReminderScheduler: ReminderScheduler = {
+  hasPermission: async () => Notification.permission === 'granted',
   requestPermission: async () => (await Notification.requestPermission()) === 'granted',
   openSystemSettings: async () => console.info('openSystemSettings'),
   setDailyReminder: async (reminder) => console.info('setDailyReminder', reminder),

@@ -1,6 +1,7 @@
 import {
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
+  getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -13,6 +14,8 @@ import { Linking } from 'react-native';
 export type Reminder = { time: string; message: string };
 
 export type ReminderScheduler = {
+  /** Resolves to whether notifications are allowed, without asking the user. */
+  hasPermission: () => Promise<boolean>;
   /** Resolves to whether notifications are allowed, asking the user if the system permits. */
   requestPermission: () => Promise<boolean>;
   openSystemSettings: () => Promise<void>;
@@ -33,6 +36,7 @@ export function createDeviceReminderScheduler(channelName: string): ReminderSche
   });
 
   return {
+    hasPermission: async () => (await getPermissionsAsync()).granted,
     async requestPermission() {
       // Android 13 shows no permission prompt until a channel exists.
       await setNotificationChannelAsync(CHANNEL_ID, {

@@ -51,6 +51,7 @@ export function createFakeServices() {
     },
     networkMonitor: { isOffline: async () => device.isOffline },
     reminderScheduler: {
+      hasPermission: async () => device.allowsNotifications,
       requestPermission: async () => device.allowsNotifications,
       openSystemSettings: jest.fn(async () => {}),
       setDailyReminder: async (reminder) => void (device.reminder = reminder),

@@ -10,17 +10,22 @@ import { useAppState } from '@/stores/app-context';
 import { useSettings } from '@/stores/useSettings';
 
 import { TimeRow } from './TimeRow';
+import { useNotificationPermission } from './useNotificationPermission';
 import { useSaveSettings } from './useSaveSettings';
 
 export function ReminderCard(): ReactElement {
   const { reminderScheduler } = useAppState().services;
   const { reminderOn, reminderTime } = useSettings();
   const saveSettings = useSaveSettings();
-  const [isDenied, setIsDenied] = useState(false);
+  const { isDenied, requestPermission } = useNotificationPermission();
+  const [wasRequested, setWasRequested] = useState(false);
+  // The setting outlasts a revoked permission, so the reminder resumes once that is granted again.
+  const isActive = reminderOn && !isDenied;
+  const isBlocked = (reminderOn || wasRequested) && isDenied;
 
   const switchReminder = useAction(async (turnsOn: boolean) => {
-    const isAllowed = turnsOn && (await reminderScheduler.requestPermission());
-    setIsDenied(turnsOn && !isAllowed);
+    const isAllowed = turnsOn && (await requestPermission());
+    setWasRequested(turnsOn);
     await saveSettings({ reminderOn: isAllowed });
   });
   const openSettings = useAction(
@@ -30,16 +35,16 @@ export function ReminderCard(): ReactElement {
 
   return (
     <Card>
-      <SwitchRow {...strings.reminder} value={reminderOn} onChange={switchReminder.run} />
-      {(reminderOn || isDenied) && <Divider />}
-      {reminderOn && (
+      <SwitchRow {...strings.reminder} value={isActive} onChange={switchReminder.run} />
+      {(isActive || isBlocked) && <Divider />}
+      {isActive && (
         <TimeRow
           title={strings.reminderTime}
           time={reminderTime}
           onChange={(time) => saveSettings({ reminderTime: time })}
         />
       )}
-      {!reminderOn && isDenied && (
+      {isBlocked && (
         <Banner
           isFlush
           tone="error"

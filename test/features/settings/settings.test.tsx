@@ -1,8 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { finalizeSample } from '@/db/sample-repository';
 import { buildMaster } from '@test/support/records';
-import { createTestApp, press, pressInDialog } from '@test/support/render-app';
+import { createTestApp, flushUpdates, press, pressInDialog } from '@test/support/render-app';
 import { seedDatedSample, seedMasters, seedRun, seedSample } from '@test/support/seed';
 
 type TestApp = Awaited<ReturnType<typeof createTestApp>>;
@@ -60,6 +61,12 @@ describe('reminder', () => {
     await press('Session reminder', 'switch');
   }
 
+  async function returnToForeground() {
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+    await act(() => calls.findLast(([type]) => type === 'change')?.[1]('active'));
+    await flushUpdates();
+  }
+
   test('acceptance 11: without the permission the toggle returns to off, with an explanation', async () => {
     const app = await createTestApp();
     app.device.allowsNotifications = false;
@@ -72,6 +79,51 @@ describe('reminder', () => {
     ).toBeOnTheScreen();
     await press('Open device settings');
     expect(app.services.reminderScheduler.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows a revoked permission when Settings opens', async () => {
+    const app = await createTestApp();
+    await openWithReminder(app);
+    await press('Dashboard', 'tab');
+    app.device.allowsNotifications = false;
+
+    await press('Settings', 'tab');
+
+    expect(screen.getByRole('switch', { name: 'Session reminder' })).not.toBeChecked();
+    expect(screen.getByText(/^Reminders need the notification permission/)).toBeOnTheScreen();
+  });
+
+  test('shows a revoked permission when the app returns to the foreground', async () => {
+    const app = await createTestApp();
+    await openWithReminder(app);
+    app.device.allowsNotifications = false;
+
+    await returnToForeground();
+
+    expect(screen.getByRole('switch', { name: 'Session reminder' })).not.toBeChecked();
+    expect(screen.getByText(/^Reminders need the notification permission/)).toBeOnTheScreen();
+  });
+
+  test('is on again once a revoked permission is granted again', async () => {
+    const app = await createTestApp();
+    await openWithReminder(app);
+    app.device.allowsNotifications = false;
+    await returnToForeground();
+    app.device.allowsNotifications = true;
+
+    await returnToForeground();
+
+    expect(screen.getByRole('switch', { name: 'Session reminder' })).toBeChecked();
+    expect(screen.queryByText(/^Reminders need the notification permission/)).toBeNull();
+  });
+
+  test('does not mention the permission to a user who never switched it on', async () => {
+    const app = await createTestApp();
+    app.device.allowsNotifications = false;
+
+    await app.open('/settings');
+
+    expect(screen.queryByText(/^Reminders need the notification permission/)).toBeNull();
   });
 
   test('counts analyzed and dated samples, and no draft or finalized one', async () => {
