@@ -74,7 +74,12 @@ export const restoreStrings = {
   confirm: 'Restore',
   confirmReplacing: (count: number): string =>
     `Restore and replace ${formatCount(count, 'record')}`,
-  restored: { title: 'Backup restored', message: 'Its records are now on this device.' },
-  reminderDenied:
-    'Its records are now on this device. The session reminder is off, because the notification permission is turned off.',
+  restoredTitle: 'Backup restored',
+  outcomes: {
+    complete: 'Its records are now on this device.',
+    reminderDenied:
+      'Its records are now on this device. The session reminder is off, because the notification permission is turned off.',
+    preferencesFailed:
+      'Its records are now on this device, but its favorites or settings could not be saved. Check free storage and restore it again to add them.',
+  },
 };

@@ -102,8 +102,8 @@ export function RestoreScreen(): ReactElement {
         <StepLayout action={<Button label={commonStrings.done} onPress={() => router.back()} />}>
           <EmptyState
             graphic={<StepGraphic icon={CircleCheck} color="matchStrong" fill="matchStrongFill" />}
-            title={strings.restored.title}
-            message={step.isReminderDenied ? strings.reminderDenied : strings.restored.message}
+            title={strings.restoredTitle}
+            message={strings.outcomes[step.outcome]}
           />
         </StepLayout>
       );

@@ -19,6 +19,9 @@ export type RestorePreview = {
 
 export type RestoreChoices = { replacesConflicts: boolean; restoresSettings: boolean };
 
+/** The records were restored. "preferencesFailed": the favorites or settings were not. */
+export type RestoreOutcome = 'complete' | 'reminderDenied' | 'preferencesFailed';
+
 function mergeFavorites(stored: readonly Favorite[], restored: readonly Favorite[]): Favorite[] {
   const favoritesById = new Map<string, Favorite>();
   for (const favorite of [...stored, ...restored]) {
@@ -49,40 +52,41 @@ export async function previewRestore(
 }
 
 /**
- * Applies all of the backup or nothing. The settings and favorites are not in the database, so they
- * are saved as the last step of its transaction, and saved back if that does not commit.
+ * Rejects only while nothing has changed. The settings and favorites are outside the database and
+ * are saved after its commit: an interruption then leaves all records and the device's own
+ * settings, and a second restore adds the rest.
  */
 export async function restoreBackup(
   { database, services, settingsStore, favoritesStore }: AppState,
   backup: ValidBackup,
   { replacesConflicts, restoresSettings }: RestoreChoices,
   onProgress: (fraction: number) => void,
-): Promise<{ isReminderDenied: boolean }> {
+): Promise<RestoreOutcome> {
   const { settings, favorites } = backup.header;
   const isReminderDenied =
     restoresSettings &&
     settings.reminderOn &&
     !(await services.reminderScheduler.requestPermission());
-  const previousSettings = settingsStore.getState();
-  const previousFavorites = favoritesStore.getState().favorites;
+
+  await database.runTransaction(async (transaction) => {
+    await restoreRecords(transaction, backup, replacesConflicts, onProgress);
+    // Saving the unchanged state detects unwritable storage while the records can still roll back.
+    await favoritesStore.saveState({});
+    await settingsStore.saveState({});
+  });
 
   try {
-    await database.runTransaction(async (transaction) => {
-      await restoreRecords(transaction, backup, replacesConflicts, onProgress);
-      await favoritesStore.saveState({ favorites: mergeFavorites(previousFavorites, favorites) });
-      if (restoresSettings) {
-        await settingsStore.saveState({
-          ...settings,
-          reminderOn: settings.reminderOn && !isReminderDenied,
-        });
-      }
+    await favoritesStore.saveState({
+      favorites: mergeFavorites(favoritesStore.getState().favorites, favorites),
     });
-  } catch (error) {
-    await Promise.allSettled([
-      favoritesStore.saveState({ favorites: previousFavorites }),
-      settingsStore.saveState(previousSettings),
-    ]);
-    throw error;
+    if (restoresSettings) {
+      await settingsStore.saveState({
+        ...settings,
+        reminderOn: settings.reminderOn && !isReminderDenied,
+      });
+    }
+  } catch {
+    return 'preferencesFailed';
   }
-  return { isReminderDenied };
+  return isReminderDenied ? 'reminderDenied' : 'complete';
 }

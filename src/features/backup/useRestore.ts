@@ -10,6 +10,7 @@ import {
   previewRestore,
   restoreBackup,
   type RestoreChoices,
+  type RestoreOutcome,
   type RestorePreview,
 } from './restore-backup';
 
@@ -17,7 +18,7 @@ type RestoreStep =
   | { name: 'choosing' | 'checking' | 'restoring' }
   | { name: 'refused'; code: BackupErrorCode }
   | { name: 'previewing'; preview: RestorePreview; choices: RestoreChoices }
-  | { name: 'restored'; isReminderDenied: boolean };
+  | { name: 'restored'; outcome: RestoreOutcome };
 
 type Restore = {
   step: RestoreStep;
@@ -66,7 +67,7 @@ export function useRestore(): Restore {
     if (step.name !== 'previewing') return;
     await runStep('restoring', async () => ({
       name: 'restored',
-      ...(await restoreBackup(appState, step.preview.backup, step.choices, reportProgress)),
+      outcome: await restoreBackup(appState, step.preview.backup, step.choices, reportProgress),
     }));
   }, strings.restoreFailed);
 

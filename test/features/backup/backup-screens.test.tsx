@@ -109,3 +109,15 @@ test('a restore that fails midway changes nothing and tells the user', async () 
   expect(screen.getByText(/^The restore failed, and nothing was changed/)).toBeOnTheScreen();
   expect(await listProjects(app.database, false)).toEqual([]);
 });
+
+test('says so when the records were restored and the settings were not', async () => {
+  const app = await openSettings();
+  await chooseBackup(app, BACKUP_BYTES);
+  const { setItem } = app.services.keyValueStorage;
+  app.services.keyValueStorage.setItem = (key, value) =>
+    value.includes('"AS"') ? Promise.reject(new Error('disk is full')) : setItem(key, value);
+
+  await press('Restore');
+
+  expect(screen.getByText(/but its favorites or settings could not be saved/)).toBeOnTheScreen();
+});

@@ -248,7 +248,7 @@ describe('settings and favorites', () => {
     const { device, settingsStore, restoreFile } = await createInstallation();
     device.allowsNotifications = false;
 
-    expect(await restoreFile(bytes)).toEqual({ isReminderDenied: true });
+    expect(await restoreFile(bytes)).toBe('reminderDenied');
     expect(settingsStore.getState()).toMatchObject({ contrast: 'high', reminderOn: false });
   });
 
@@ -262,6 +262,37 @@ describe('settings and favorites', () => {
     await expect(restoreFile(bytes)).rejects.toThrow('disk is full');
 
     expect(await dumpState()).toEqual(previousState);
+  });
+
+  test('stores no settings or favorites before the records are committed', async () => {
+    const { database, device, restoreFile } = await createInstallation();
+    const { executeScript } = database.connection;
+    let storedTextAtCommit: string | null = null;
+    database.connection.executeScript = (sql) => {
+      if (sql === 'COMMIT') storedTextAtCommit = [...device.storedItems.values()].join();
+      return executeScript(sql);
+    };
+
+    await restoreFile(bytes);
+
+    expect(storedTextAtCommit).not.toMatch(/"high"|"backup"/);
+  });
+
+  test('a second restore completes one whose storage failed after the commit', async () => {
+    const uninterrupted = await createInstallation();
+    await uninterrupted.restoreFile(bytes);
+    const { database, services, restoreFile, dumpState } = await createInstallation();
+    const { setItem } = services.keyValueStorage;
+    const unsubscribe = database.subscribe(() => {
+      services.keyValueStorage.setItem = () => Promise.reject(new Error('disk is full'));
+    });
+    expect(await restoreFile(bytes)).toBe('preferencesFailed');
+    unsubscribe();
+    services.keyValueStorage.setItem = setItem;
+
+    await restoreFile(bytes);
+
+    expect(await dumpState()).toEqual(await uninterrupted.dumpState());
   });
 });
 
