@@ -2,19 +2,15 @@ import type { Master } from '@/domain/masters/master';
 import type { ProjectFields } from '@/domain/projects/project';
 import type { NewSample } from '@/domain/samples/sample';
 
-/** Deterministic values in [-0.5, 0.5), from the Park-Miller generator. */
-function generateNoise(count: number, seed: number) {
-  let state = (seed * 1_000_003 + 12_345) % 2_147_483_647;
-  return Array.from({ length: count }, () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647 - 0.5;
-  });
-}
+import { generateNoise } from '../../scripts/seeded-noise';
+
+/** The literal expectations of the tests depend on this value. */
+const NOISE_STATE_OFFSET = 12_345;
 
 /** A synthetic oak master for 1100–1985. Masters with one `seed` share their values. */
 export function buildMaster({ seed = 1, ...overrides }: Partial<Master> & { seed?: number } = {}) {
   const { firstYear = 1100, lastYear = 1985 } = overrides;
-  const noise = generateNoise(lastYear - firstYear + 1, seed);
+  const noise = generateNoise(lastYear - firstYear + 1, seed, NOISE_STATE_OFFSET);
   return {
     id: 'eu-oak-upper-danube',
     name: 'Upper Danube oak',
@@ -41,12 +37,14 @@ export function buildMaster({ seed = 1, ...overrides }: Partial<Master> & { seed
 
 /** Widths that match no master. */
 export function buildWidths(ringCount: number, seed = 99) {
-  return generateNoise(ringCount, seed).map((value) => Math.round(1200 * Math.exp(0.7 * value)));
+  return generateNoise(ringCount, seed, NOISE_STATE_OFFSET).map((value) =>
+    Math.round(1200 * Math.exp(0.7 * value)),
+  );
 }
 
 /** The master's values for a span, plus noise. */
 export function buildMatchingWidths(master: Master, startYear: number, endYear: number, seed = 7) {
-  return generateNoise(endYear - startYear + 1, seed).map((value, index) =>
+  return generateNoise(endYear - startYear + 1, seed, NOISE_STATE_OFFSET).map((value, index) =>
     Math.round(12 * master.indices[startYear - master.firstYear + index]! * Math.exp(0.5 * value)),
   );
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { type MasterRecord, readLibraryRecords } from '../../../scripts/library/read-library';
+import { generateNoise } from '../../../scripts/seeded-noise';
 
 export type { MasterRecord };
 
@@ -39,12 +40,11 @@ export function buildTimberWidths(
   { masterId = 'eu-oak-baltic-maritime', noiseLevel = 0.45, seed = 1 } = {},
 ) {
   const master = LIBRARY_RECORDS.find(({ id }) => id === masterId)!;
-  let state = seed * 1_000_003;
+  const noise = generateNoise(endYear - startYear + 1, seed);
   return master.indices
     .slice(startYear - master.firstYear, endYear - master.firstYear + 1)
     .map((index, age) => {
-      state = (state * 48_271) % 2_147_483_647;
-      const noise = Math.exp(noiseLevel * (state / 2_147_483_647 - 0.5));
-      return 10 * Math.round((index / 100) * (70 + 110 * Math.exp(-age / 35)) * noise);
+      const noiseFactor = Math.exp(noiseLevel * noise[age]!);
+      return 10 * Math.round((index / 100) * (70 + 110 * Math.exp(-age / 35)) * noiseFactor);
     });
 }
