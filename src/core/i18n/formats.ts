@@ -57,6 +57,8 @@ const parseMessages: Messages<ParseError | ParseWarning> = {
     `The series spans ${formatCount(ringCount, 'ring')}, and the limit is ${formatInteger(MAXIMUM_RING_COUNT)}. Check its years, or split it.`,
   emptySeries: () => 'The series has no ring widths. Check that the file is complete.',
   invalidWidth: ({ token }) => `${quoteText(token)} is not a number. Correct it in the file.`,
+  unitsInCells: () =>
+    'The widths have their unit after each number. Keep only the numbers, and put the unit in the heading, as in “width (mm)”.',
   missingWidth: () =>
     'A width is blank. Enter it, or 0 for a missing ring. For a year without a measurement, write NA in a table or -999 in a Tucson file.',
   ambiguousNumber: ({ token }) =>

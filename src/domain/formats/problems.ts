@@ -20,6 +20,7 @@ export type ParseError = ProblemLocation &
     | { code: 'tooManyRings'; ringCount: number }
     | { code: 'emptySeries' }
     | { code: 'invalidWidth'; token: string }
+    | { code: 'unitsInCells' }
     | { code: 'missingWidth' }
     | { code: 'ambiguousNumber'; token: string }
     | { code: 'invalidYear'; token: string }

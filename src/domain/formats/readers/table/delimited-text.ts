@@ -1,3 +1,4 @@
+import { reportUnitsInCells } from './cell-units';
 import { detectDelimiter } from './delimiter';
 import { findIdColumnIndices, readLongTable } from './long';
 import { getCell, getFilledCells, isNumber, parseRows, type Row } from './rows';
@@ -27,8 +28,14 @@ export const delimitedTextReader: FormatReader = {
 };
 
 function* readSeries(source: SourceFile, result: ParseResult): Incremental<void> {
-  const table = yield* parseTable(source, result);
-  if (!table) return;
+  const { lines, ...options } = source;
+  const { tableLines, comments } = yield* separateComments(lines, result);
+  const table = yield* parseTable(tableLines, result);
+  if (table) yield* readTable({ ...options, ...table, comments }, result);
+  reportUnitsInCells(tableLines, result);
+}
+
+function* readTable(table: Table, result: ParseResult): Incremental<void> {
   yield;
   if (isSingleColumn(table)) return yield* readSingleColumn(table, result);
 
@@ -43,10 +50,10 @@ function* readSeries(source: SourceFile, result: ParseResult): Incremental<void>
   else yield* readWideTable(yearTable, table.comments, result);
 }
 
-function* parseTable(
-  { lines, ...options }: SourceFile,
+function* separateComments(
+  lines: SourceLine[],
   result: ParseResult,
-): Incremental<Table | null> {
+): Incremental<Record<'tableLines' | 'comments', SourceLine[]>> {
   const comments: SourceLine[] = [];
   const tableLines: SourceLine[] = [];
   for (const [index, line] of lines.entries()) {
@@ -58,7 +65,13 @@ function* parseTable(
       result.warnings.push(createSkippedTextWarning(line.text, line.lineNumber));
     }
   }
+  return { tableLines, comments };
+}
 
+function* parseTable(
+  tableLines: SourceLine[],
+  result: ParseResult,
+): Incremental<Pick<Table, 'rows' | 'isSpaceDelimited'> | null> {
   const delimiter = detectDelimiter(tableLines);
   if (delimiter === null) {
     result.format = null;
@@ -67,12 +80,7 @@ function* parseTable(
   }
   const rows = yield* parseRows(tableLines, delimiter, result);
   if (rows.length === 0) return null;
-  return {
-    ...options,
-    rows: removeNoteColumns(transposeSingleRow(rows)),
-    comments,
-    isSpaceDelimited: delimiter === ' ',
-  };
+  return { rows: removeNoteColumns(transposeSingleRow(rows)), isSpaceDelimited: delimiter === ' ' };
 }
 
 /** Widths that were pasted on one line read like a single column. */

@@ -25,13 +25,19 @@ export function detectDelimiter(lines: SourceLine[]): string | null {
   if (highestCount === 0) return null;
 
   const delimiter = DELIMITERS.find((_, index) => (dataLineCounts[index] ?? 0) * 2 > highestCount);
-  const mayHoldDecimalCommas = delimiter === ',' && singleNumberCount * 2 > highestCount;
+  const mayHoldDecimalCommas =
+    delimiter === ',' && singleNumberCount * 2 > highestCount && texts.some(hasDecimalComma);
   if (!delimiter || (mayHoldDecimalCommas && !hasTwoColumns(texts))) return SINGLE_COLUMN_DELIMITER;
   return delimiter;
 }
 
 function unquote(text: string): string {
   return text.trim().replace(/^"(.*)"$/, '$1');
+}
+
+/** False for "120,", whose comma is a trailing separator. */
+function hasDecimalComma(text: string): boolean {
+  return isNumber(unquote(text)) && /,\d/.test(text);
 }
 
 /** Split at its decimal commas, "1950 1,25" or "0,73 3,01" leaves a cell with two integers. */
