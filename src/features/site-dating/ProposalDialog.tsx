@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
+import { StatusBadge } from '@/components/feedback/Badges';
 import { Banner } from '@/components/feedback/Banner';
 import { Dialog } from '@/components/feedback/Dialog';
 import { CoreStrip } from '@/components/graphics/CoreStrip';
@@ -39,17 +40,24 @@ function MemberFit({ fit }: Pick<GroupMember, 'fit'>): ReactElement {
 }
 
 function ProposalEvidence({ entry }: { entry: ReviewedSample }): ReactElement {
-  const { sample, proposal, timber } = entry;
-  const { endYear, ringError } = proposal.estimate;
+  const { sample, proposal, state, conflict, timber } = entry;
+  const { ringError } = proposal.estimate;
+  const endYear = sample.datedEndYear ?? proposal.estimate.endYear;
+  // The timber lies at its position in the group, which an accepted year may contradict.
+  const fellingDate = timber?.endYear === endYear ? timber.fellingDate : null;
   const warning = getProposalWarning(entry);
   return (
     <>
       <CoreStrip {...sample} size="preview" />
       <Row wrap justify="space-between">
         {endYear !== null && <AppText variant="display">{formatYear(endYear)}</AppText>}
-        <ProposalBadge entry={entry} />
+        {state === 'dated' ? (
+          <StatusBadge status={sample.status} />
+        ) : (
+          <ProposalBadge entry={entry} />
+        )}
       </Row>
-      {timber?.fellingDate && <AppText>{formatFellingDate(timber.fellingDate)}</AppText>}
+      {fellingDate && <AppText>{formatFellingDate(fellingDate)}</AppText>}
       {'fit' in proposal && <MemberFit fit={proposal.fit} />}
       {ringError && (
         <Banner
@@ -58,8 +66,8 @@ function ProposalEvidence({ entry }: { entry: ReviewedSample }): ReactElement {
           message={dateEstimateStrings.ringErrorMessage(ringError)}
         />
       )}
-      {warning && !ringError && (
-        <Banner tone={entry.conflict ? 'error' : 'warning'} message={warning} />
+      {warning && (conflict || !ringError) && (
+        <Banner tone={conflict ? 'error' : 'warning'} message={warning} />
       )}
     </>
   );

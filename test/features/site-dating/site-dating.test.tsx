@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 
 import { deleteSample } from '@/db/sample-repository';
 import { masters } from '@/db/schema/masters';
@@ -107,6 +107,34 @@ test('shows a conflict and offers no way to overwrite the date', async () => {
     await screen.findByText(/^B is dated to 1700 but fits the group at 1575\./),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox', { name: 'Accept the date of B' })).toBeNull();
+});
+
+test('the details of a timber in conflict lead with its accepted year', async () => {
+  const site = await createSite();
+  await seedAcceptedYear(site.database, site.ids.B!, 1700);
+  await site.openSite();
+
+  await press(/^B\./);
+
+  const dialog = within(screen.getByTestId('dialog'));
+  expect(dialog.getByText('1700')).toBeOnTheScreen();
+  expect(dialog.queryByText(/^Felled 1575/)).toBeNull();
+});
+
+test('the details of a timber with a ring error still state its conflict', async () => {
+  const { widthsUm } = buildTimber('D', 1440, 1580);
+  const site = await createSite([
+    ...SITE_TIMBERS,
+    { sampleId: 'D', widthsUm: widthsUm!.toSpliced(100, 1) },
+  ]);
+  await seedAcceptedYear(site.database, site.ids.D!, 1579);
+  await site.openSite();
+
+  await press(/^D\./);
+
+  const dialog = within(screen.getByTestId('dialog'));
+  expect(dialog.getByText(/^A ring may be missing near/)).toBeOnTheScreen();
+  expect(dialog.getByText('Accepted 1579, but fits at 1580')).toBeOnTheScreen();
 });
 
 test('removes a member from its group and puts it back', async () => {
