@@ -1,6 +1,7 @@
 /**
  * npm run draw-cases -- <itrdb-directory> <output.jsonl>
- *   [--set dating|historic|ring-errors|groups] [--sites <count>] [--seed <integer>]
+ *   [--set dating|historic|ring-errors|groups|mixed-groups|foreign-groups]
+ *   [--sites <count>] [--seed <integer>]
  */
 import { parseArgs } from 'node:util';
 

@@ -20,15 +20,12 @@ const sampleFields = {
   widthsUm: v.pipe(v.array(v.pipe(v.number(), v.minValue(0))), v.minLength(MIN_OVERLAP_YEARS)),
   /** Null for a negative control; absent when the case is not to be scored. */
   expectedEndYear: v.optional(v.nullable(integerSchema)),
-};
-
-const sampleCaseSchema = v.object({
-  ...siteFields,
-  ...sampleFields,
   expectedRingError: v.nullish(
     v.object({ kind: v.picklist(['missingRing', 'falseRing']), ringIndex: integerSchema }),
   ),
-});
+};
+
+const sampleCaseSchema = v.object({ ...siteFields, ...sampleFields });
 
 /** The timbers of one site, to be dated together. */
 const groupCaseSchema = v.object({ ...siteFields, samples: v.array(v.object(sampleFields)) });

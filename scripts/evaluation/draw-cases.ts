@@ -2,20 +2,32 @@ import type { DatedSeries } from '@/domain/chronology/types';
 
 import type { GroupCase, SampleCase } from './cases';
 import { drawTimbers } from './draw-timbers';
-import { createDrawIndex, type DrawIndex, shuffleItems } from './random';
+import { addRingError, drawWindow, type Window } from './draw-window';
+import { createDrawIndex, shuffleItems } from './random';
 import type { Site } from '../library/read-itrdb';
 
-export const CASE_SETS = ['dating', 'historic', 'ring-errors', 'groups'] as const;
+export const CASE_SETS = [
+  'dating',
+  'historic',
+  'ring-errors',
+  'groups',
+  'mixed-groups',
+  'foreign-groups',
+] as const;
 type CaseSet = (typeof CASE_SETS)[number];
 
-const RING_COUNTS: Record<Exclude<CaseSet, 'groups'>, number[]> = {
+const RING_COUNTS = {
   dating: [50, 80, 120, 200],
   historic: [60, 90, 130],
   'ring-errors': [120, 200],
 };
 
-/** Seven timbers and one negative control. */
-const GROUP_SAMPLE_COUNT = 8;
+/** The count of dated timbers in a group, beside its negative control. */
+const GROUP_TIMBER_COUNT = 7;
+
+/** A mixed group has two phases of up to this many timbers, and up to this many controls. */
+const MAX_PHASE_TIMBER_COUNT = 6;
+const MAX_CONTROL_COUNT = 3;
 
 const LAST_HISTORIC_YEAR = 1649;
 
@@ -25,54 +37,12 @@ const MIN_GENUS_SITE_COUNT = 20;
 /** Of five negative controls, this many come from another continent; the others are reversed. */
 const FOREIGN_CONTROLS_IN_FIVE = 2;
 
-/** An error is made at least this far from the ends, in the most extreme of a few drawn rings. */
-const ERROR_MARGIN_RINGS = 20;
-const ERROR_CANDIDATE_COUNT = 5;
-
-type Window = Pick<SampleCase, 'widthsUm' | 'expectedEndYear' | 'expectedRingError'>;
-
 type DrawOptions = {
   caseSet: CaseSet;
   siteCount: number;
   seed: number;
   readSeries: (site: Site) => DatedSeries[];
 };
-
-/** Null when no series has ringCount rings up to lastYear, or the drawn window has a gap. */
-function drawWindow(
-  seriesList: DatedSeries[],
-  ringCount: number,
-  lastYear: number,
-  drawIndex: DrawIndex,
-): Window | null {
-  const candidates = seriesList
-    .map(({ firstYear, values }) => ({
-      firstYear,
-      values: values.slice(0, Math.max(0, lastYear + 1 - firstYear)),
-    }))
-    .filter(({ values }) => values.length >= ringCount);
-  if (candidates.length === 0) return null;
-  const { firstYear, values } = candidates[drawIndex(candidates.length)]!;
-  const start = drawIndex(values.length - ringCount + 1);
-  const widthsUm = values.slice(start, start + ringCount).filter((value) => value !== null);
-  if (widthsUm.length < ringCount) return null;
-  return { widthsUm, expectedEndYear: firstYear + start + ringCount - 1 };
-}
-
-/** Removes a narrow ring or splits a wide one. */
-function addRingError(window: Window, drawIndex: DrawIndex): Window {
-  const widthsUm = [...window.widthsUm];
-  const indicesByWidth = Array.from(
-    { length: ERROR_CANDIDATE_COUNT },
-    () => ERROR_MARGIN_RINGS + drawIndex(widthsUm.length - 2 * ERROR_MARGIN_RINGS),
-  ).sort((first, second) => widthsUm[first]! - widthsUm[second]!);
-  const kind = drawIndex(2) === 0 ? 'missingRing' : 'falseRing';
-  const ringIndex = indicesByWidth.at(kind === 'missingRing' ? 0 : -1)!;
-  const width = widthsUm[ringIndex]!;
-  const innerWidth = Math.round((width * (30 + drawIndex(41))) / 100);
-  widthsUm.splice(ringIndex, 1, ...(kind === 'falseRing' ? [innerWidth, width - innerWidth] : []));
-  return { ...window, widthsUm, expectedRingError: { kind, ringIndex } };
-}
 
 function listEligibleSites(sites: Site[], caseSet: CaseSet): Site[] {
   const groups = Map.groupBy(sites, ({ region, genus }) => `${region} ${genus}`);
@@ -88,25 +58,56 @@ export function drawCases(sites: Site[], options: DrawOptions): (SampleCase | Gr
   const drawIndex = createDrawIndex(options.seed);
   const lastYear = caseSet === 'historic' ? LAST_HISTORIC_YEAR : Infinity;
 
-  function drawControl(site: Site, { widthsUm }: Window): Window {
+  /** Empty when every site is in the region of site. */
+  function drawForeignSeries(site: Site): DatedSeries[] {
     const foreignSites = sites.filter(({ region }) => region !== site.region);
-    const isForeign = foreignSites.length > 0 && drawIndex(5) < FOREIGN_CONTROLS_IN_FIVE;
-    const foreignSeries = isForeign
-      ? readSeries(foreignSites[drawIndex(foreignSites.length)]!)
-      : [];
+    return foreignSites.length > 0 ? readSeries(foreignSites[drawIndex(foreignSites.length)]!) : [];
+  }
+
+  function drawControl(site: Site, { widthsUm }: Window): Window {
+    const foreignSeries = drawIndex(5) < FOREIGN_CONTROLS_IN_FIVE ? drawForeignSeries(site) : [];
     const foreignWindow = drawWindow(foreignSeries, widthsUm.length, Infinity, drawIndex);
     return { widthsUm: foreignWindow?.widthsUm ?? widthsUm.toReversed(), expectedEndYear: null };
   }
 
-  function drawGroup(site: Site, seriesList: DatedSeries[]): { samples: Window[] }[] {
-    const [first, ...others] = drawTimbers(seriesList, GROUP_SAMPLE_COUNT, drawIndex) ?? [];
+  function drawGroup(site: Site, seriesList: DatedSeries[]): Window[] {
+    const [first, ...others] = drawTimbers(seriesList, GROUP_TIMBER_COUNT + 1, drawIndex) ?? [];
+    return first === undefined ? [] : [drawControl(site, first), ...others];
+  }
+
+  /** Two building phases of different trees, one timber with a ring error, and several controls. */
+  function drawMixedGroup(site: Site, seriesList: DatedSeries[]): Window[] {
+    const treeIds = [...new Set(seriesList.map(({ treeId }) => treeId))];
+    const timbers = [0, 1].flatMap((phaseIndex) => {
+      const phaseSeries = seriesList.filter(
+        ({ treeId }) => treeIds.indexOf(treeId) % 2 === phaseIndex,
+      );
+      return drawTimbers(phaseSeries, 1 + drawIndex(MAX_PHASE_TIMBER_COUNT), drawIndex) ?? [];
+    });
+    const [first, ...others] = timbers;
     if (first === undefined) return [];
-    return [{ samples: shuffleItems([drawControl(site, first), ...others], drawIndex) }];
+    const controls = timbers
+      .slice(0, 1 + drawIndex(MAX_CONTROL_COUNT))
+      .map((timber) => drawControl(site, timber));
+    return [addRingError(first, drawIndex), ...others, ...controls];
+  }
+
+  /** Timbers that match each other but have no date in the region of site. */
+  function drawForeignGroup(site: Site): Window[] {
+    const timbers = drawTimbers(drawForeignSeries(site), GROUP_TIMBER_COUNT, drawIndex) ?? [];
+    return timbers.map(({ widthsUm }) => ({ widthsUm, expectedEndYear: null }));
+  }
+
+  /** No case when the site has too few trees. */
+  function createGroupCases(samples: Window[]): { samples: Window[] }[] {
+    return samples.length > 0 ? [{ samples: shuffleItems(samples, drawIndex) }] : [];
   }
 
   function drawSiteCases(site: Site): (Window | { samples: Window[] })[] {
+    if (caseSet === 'foreign-groups') return createGroupCases(drawForeignGroup(site));
     const seriesList = readSeries(site);
-    if (caseSet === 'groups') return drawGroup(site, seriesList);
+    if (caseSet === 'groups') return createGroupCases(drawGroup(site, seriesList));
+    if (caseSet === 'mixed-groups') return createGroupCases(drawMixedGroup(site, seriesList));
     return RING_COUNTS[caseSet].flatMap((ringCount) => {
       const window = drawWindow(seriesList, ringCount, lastYear, drawIndex);
       if (window === null) return [];

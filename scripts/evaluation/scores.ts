@@ -23,6 +23,11 @@ function isHigh(outcome: Outcome): boolean {
   return outcome.confidence === 'high';
 }
 
+/** The predictions of a group case have no ring errors. */
+function reportsRingErrors(outcome: Outcome): boolean {
+  return 'ringError' in outcome;
+}
+
 function getErrorYears({ endYear, expectedEndYear }: Outcome): number {
   return Math.abs(endYear! - expectedEndYear!);
 }
@@ -51,12 +56,10 @@ export function computeRates(outcomes: Outcome[]): Rate[] {
     }),
     countRate('Low confidence, exact year', low, (outcome) => getErrorYears(outcome) === 0),
     countRate('Low confidence on a control', controls, (outcome) => outcome.confidence === 'low'),
-    countRate(
-      'Ring error on a real case',
-      real.filter((outcome) => 'ringError' in outcome),
-      (outcome) => Boolean(outcome.ringError),
+    countRate('Ring error on a real case', real.filter(reportsRingErrors), (outcome) =>
+      Boolean(outcome.ringError),
     ),
-    countRate('Ring error located', faulty, isRingErrorLocated),
+    countRate('Ring error located', faulty.filter(reportsRingErrors), isRingErrorLocated),
     countRate(
       'Ring error, high with a wrong year',
       faulty,

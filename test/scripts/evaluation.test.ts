@@ -136,17 +136,33 @@ describe('drawCases', () => {
     expect(control).toMatchObject({ expectedEndYear: null, widthsUm: real!.widthsUm.toReversed() });
   });
 
-  test('draws a group of seven dated timbers and one control', () => {
+  function drawGroupSamples(caseSet: 'groups' | 'mixed-groups' | 'foreign-groups') {
     const readSeries = () =>
-      Array.from({ length: 8 }, (_, index) => ({ treeId: `T${index}`, firstYear: 1401, values }));
+      Array.from({ length: 12 }, (_, index) => ({ treeId: `T${index}`, firstYear: 1401, values }));
+    const foreignSite = { code: 'F', region: 'NA', genus: 'Pinus' } as Site;
+    const [group] = drawCases([...sites, foreignSite], { ...options, readSeries, caseSet });
+    return (group as GroupCase).samples;
+  }
 
-    const [group] = drawCases(sites, { ...options, readSeries, caseSet: 'groups' }) as GroupCase[];
+  test('draws a group of seven dated timbers and one control', () => {
+    const samples = drawGroupSamples('groups');
 
-    const { samples } = group!;
     expect(samples.filter((sample) => sample.expectedEndYear === null)).toHaveLength(1);
     expect(
       samples.filter((sample) => sample.expectedEndYear === sample.widthsUm.at(-1)),
     ).toHaveLength(7);
+  });
+
+  test('gives one timber of a mixed group a ring error', () => {
+    const samples = drawGroupSamples('mixed-groups');
+
+    expect(samples.filter((sample) => sample.expectedRingError)).toHaveLength(1);
+  });
+
+  test('expects no date for any timber of a foreign group', () => {
+    const samples = drawGroupSamples('foreign-groups');
+
+    expect(samples.map((sample) => sample.expectedEndYear)).toEqual(Array(7).fill(null));
   });
 
   test('draws no group from the cores of one tree', () => {
