@@ -2,7 +2,7 @@
 
 import { computeCorrelation } from './correlation';
 import type { RankedMaster } from './master-ranking';
-import { extractSlowVariation, whitenSeries } from './whitening';
+import { computeMagnitudes, extractSlowVariation } from './whitening';
 
 /** The consensus is a weighted mean of this many best matching masters. */
 const CONSENSUS_MASTER_COUNT = 10;
@@ -25,16 +25,8 @@ const SLOW_VARIATION_COEFFICIENT = 0.3;
 /** The coefficients describe borderline matches, so they are not extrapolated beyond this. */
 const MAX_LOG_ODDS = 3;
 
-/** The mean absolute value of a standard normal variable. */
-const MEAN_MAGNITUDE = Math.sqrt(2 / Math.PI);
-
 /** Gives a centred series of a master over the master indices from start to end, exclusive. */
 type MasterTransform = (master: RankedMaster['master'], start: number, end: number) => Float64Array;
-
-/** How far each year is from an average one, in either direction. */
-function computeMagnitudes(signal: Float64Array): Float64Array {
-  return signal.map((value) => Math.abs(value) - MEAN_MAGNITUDE);
-}
 
 function computeLogWeight({ r, overlap }: RankedMaster): number {
   return (overlap.yearCount * r * Math.abs(r)) / CONSENSUS_WEIGHT_SCALE;
@@ -64,13 +56,16 @@ function correlateWithConsensus(
 /**
  * The log odds of a true date against a chance match of the same evidence, from what the search
  * does not measure. At a true date, the best masters together fit better than any one of them,
- * extreme years meet extreme years, and the slow variation agrees too. ranking is that of widthsUm
- * at the end year in question; an empty one gives 0.
+ * extreme years meet extreme years, and the slow variation agrees too. signal is the whitened
+ * form of widthsUm, and ranking is at the end year in question; an empty one gives 0.
  */
-export function computeCorroboration(widthsUm: number[], ranking: RankedMaster[]): number {
+export function computeCorroboration(
+  widthsUm: number[],
+  signal: Float64Array,
+  ranking: RankedMaster[],
+): number {
   if (ranking.length === 0) return 0;
   const ringCount = widthsUm.length;
-  const signal = whitenSeries(widthsUm);
   const signalR = correlateWithConsensus(signal, ranking, (master, start, end) =>
     master.signal.subarray(start, end),
   );

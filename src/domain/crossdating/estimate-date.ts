@@ -10,7 +10,12 @@ import { correctWidths, type ErrorHypothesis, findErrorHypotheses } from './ring
 import { selectHighest } from './select-highest';
 import type { CrossDatingRequest, ProgressMonitor, RingError, ScoredEstimate } from './types';
 import { reachVerdict, type Verdict } from './verdict';
-import { computeYearlyEvidence, type YearlyEvidence } from './yearly-evidence';
+import { whitenSeries } from './whitening';
+import { computeYearlyEvidence, getBestReferences, type YearlyEvidence } from './yearly-evidence';
+
+/** The prior odds of one ring error of a given kind: in a timber, and in all timbers of a mean. */
+const ERROR_ODDS = 0.1;
+const SHARED_ERROR_ODDS = 0.03;
 
 /** Gives null when the monitor cancels. */
 export type DateEstimator = (
@@ -29,12 +34,13 @@ function describeRingError(
 
 /** Empty when no master overlaps the sample at any year. */
 function rankAtBestYear(
-  { ratios, firstEndYear }: YearlyEvidence,
-  widthsUm: number[],
+  { sample, ratios, firstEndYear }: YearlyEvidence,
   masters: readonly PreparedMaster[],
 ): RankedMaster[] {
   const [bestIndex] = selectHighest(ratios, 1);
-  return bestIndex === undefined ? [] : rankMasters(widthsUm, firstEndYear + bestIndex, masters);
+  return bestIndex === undefined
+    ? []
+    : rankMasters(sample.signal, firstEndYear + bestIndex, masters);
 }
 
 function describeVerdict(
@@ -42,11 +48,11 @@ function describeVerdict(
   unbrokenRanking: RankedMaster[],
   widthsUm: number[],
   masters: readonly PreparedMaster[],
-): ScoredEstimate {
+): Omit<ScoredEstimate, 'bestReferences'> {
   const { bestEndYear, confidence, reason, alternativeEndYears, error } = verdict;
   const datedWidthsUm = error ? correctWidths(widthsUm, error) : widthsUm;
   const ranking = error
-    ? rankMasters(datedWidthsUm, error.correctedEndYear, masters)
+    ? rankMasters(whitenSeries(datedWidthsUm), error.correctedEndYear, masters)
     : unbrokenRanking;
   const [best] = ranking;
   const rankedMasters = new Set([...ranking.map(({ master }) => master), ...masters]);
@@ -78,10 +84,16 @@ export function createDateEstimator(masters: readonly PreparedMaster[]): DateEst
   return (request, monitor) => {
     const evidence = computeYearlyEvidence(request, masters, getNeighborhood, monitor);
     if (evidence === null) return null;
-    const ranking = rankAtBestYear(evidence, request.widthsUm, masters);
-    const corroboration = request.isMean ? 0 : computeCorroboration(request.widthsUm, ranking);
-    const verdict = reachVerdict(evidence, findErrorHypotheses(evidence), corroboration);
-    return describeVerdict(verdict, ranking, request.widthsUm, masters);
+    const { widthsUm, meanSignal } = request;
+    const ranking = rankAtBestYear(evidence, masters);
+    const corroboration = computeCorroboration(widthsUm, evidence.sample.signal, ranking);
+    const errors = findErrorHypotheses(evidence, meanSignal ? SHARED_ERROR_ODDS : ERROR_ODDS);
+    const verdict = reachVerdict(evidence, errors, corroboration);
+    const { bestEndYear } = verdict;
+    return {
+      ...describeVerdict(verdict, ranking, widthsUm, masters),
+      bestReferences: bestEndYear === null ? [] : getBestReferences(evidence, bestEndYear),
+    };
   };
 }
 

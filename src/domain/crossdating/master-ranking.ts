@@ -3,7 +3,6 @@
 import { computeCorrelation, computeTValue } from './correlation';
 import { computeOverlap, MIN_OVERLAP_YEARS, type Overlap } from './overlap';
 import type { PreparedMaster } from './prepare-master';
-import { whitenSeries } from './whitening';
 
 const MIN_SUPPORTING_T = 3;
 
@@ -12,16 +11,15 @@ export const MAX_MATCH_COUNT = 25;
 
 export type RankedMaster = { master: PreparedMaster; overlap: Overlap; r: number; t: number };
 
-/** The masters that overlap values at endYear by 30 years, by descending t of whitened series. */
+/** The masters that overlap the whitened signal at endYear by 30 years, by descending t. */
 export function rankMasters(
-  values: number[],
+  signal: Float64Array,
   endYear: number,
   masters: readonly PreparedMaster[],
 ): RankedMaster[] {
-  const signal = whitenSeries(values);
   return masters
     .flatMap((master) => {
-      const overlap = computeOverlap(values.length, master, endYear);
+      const overlap = computeOverlap(signal.length, master, endYear);
       if (overlap.yearCount < MIN_OVERLAP_YEARS) return [];
       const r = computeCorrelation(signal, master.signal, overlap);
       return r === null ? [] : { master, overlap, r, t: computeTValue(r, overlap.yearCount) };

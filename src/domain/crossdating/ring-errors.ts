@@ -10,10 +10,7 @@ import { computePrefixSums } from './prefix-sums';
 import type { Reference } from './reference';
 import { selectHighest } from './select-highest';
 import type { RingError } from './types';
-import type { YearlyEvidence } from './yearly-evidence';
-
-/** The prior odds that a series has one error of a given kind. */
-const ERROR_PRIOR_ODDS = 0.1;
+import { getBestReferences, type YearlyEvidence } from './yearly-evidence';
 
 /** The pairs of adjacent end years that are examined. */
 const YEAR_PAIR_COUNT = 8;
@@ -33,7 +30,7 @@ const LOCATION_TOLERANCE_RINGS = 3;
 type ErrorKind = RingError['kind'];
 
 export type ErrorHypothesis = Pick<RingError, 'kind' | 'ringIndex' | 'correctedEndYear'> & {
-  /** On the scale of YearlyEvidence.ratios, including the prior odds of an error. */
+  /** In a library search, on the scale of YearlyEvidence.ratios and including the prior odds. */
   evidence: number;
 };
 
@@ -113,24 +110,18 @@ function locateError(terms: Float64Array): number {
 }
 
 /**
- * Both kinds of error between the end years yearIndex and yearIndex + 1. The best references of the
- * two years measure how much an error improves the fit; that gain scales the years' evidence.
+ * Both kinds of error between the end years earlyYear and earlyYear + 1. The evidence of each is
+ * the factor by which it fits the references better than the unbroken sample does at either year.
  */
-function examineYearPair(evidence: YearlyEvidence, yearIndex: number): ErrorHypothesis[] {
-  const { sample, ratios } = evidence;
-  const earlyYear = evidence.firstEndYear + yearIndex;
-  const references = new Set(
-    evidence.mixtures.flatMap(({ bestReferences }) =>
-      bestReferences.slice(yearIndex, yearIndex + 2),
-    ),
-  );
-  const scans = Array.from(references).flatMap(
-    (reference) => (reference && scanBreaks(sample, reference, earlyYear)) ?? [],
-  );
+export function examineYearPair(
+  sample: WhitenedSample,
+  references: Reference[],
+  earlyYear: number,
+): ErrorHypothesis[] {
+  const scans = references.flatMap((reference) => scanBreaks(sample, reference, earlyYear) ?? []);
   const unbrokenRatio = scans.reduce((sum, scan) => sum + scan.unbrokenRatio, 0);
   if (unbrokenRatio === 0) return [];
 
-  const scale = (ERROR_PRIOR_ODDS * (ratios[yearIndex]! + ratios[yearIndex + 1]!)) / unbrokenRatio;
   return (['missingRing', 'falseRing'] as const).map((kind) => {
     const terms = sample.signal.map((_, index) =>
       scans.reduce((sum, scan) => sum + scan[kind][index]!, 0),
@@ -139,9 +130,28 @@ function examineYearPair(evidence: YearlyEvidence, yearIndex: number): ErrorHypo
       kind,
       ringIndex: locateError(terms),
       correctedEndYear: kind === 'missingRing' ? earlyYear + 1 : earlyYear,
-      evidence: scale * terms.reduce((sum, term) => sum + term, 0),
+      evidence: terms.reduce((sum, term) => sum + term, 0) / unbrokenRatio,
     };
   });
+}
+
+/** The gain of an error on the best references of two adjacent years scales their evidence. */
+function weighYearPair(
+  evidence: YearlyEvidence,
+  yearIndex: number,
+  priorOdds: number,
+): ErrorHypothesis[] {
+  const { sample, ratios } = evidence;
+  const earlyYear = evidence.firstEndYear + yearIndex;
+  const references = new Set([
+    ...getBestReferences(evidence, earlyYear),
+    ...getBestReferences(evidence, earlyYear + 1),
+  ]);
+  const scale = priorOdds * (ratios[yearIndex]! + ratios[yearIndex + 1]!);
+  return examineYearPair(sample, Array.from(references), earlyYear).map((hypothesis) => ({
+    ...hypothesis,
+    evidence: scale * hypothesis.evidence,
+  }));
 }
 
 /**
@@ -149,7 +159,10 @@ function examineYearPair(evidence: YearlyEvidence, yearIndex: number): ErrorHypo
  * two adjacent end years, so pairs are ranked by their joint evidence: this finds a sample of which
  * neither part dates the whole.
  */
-export function findErrorHypotheses(evidence: YearlyEvidence): ErrorHypothesis[] {
+export function findErrorHypotheses(
+  evidence: YearlyEvidence,
+  priorOdds: number,
+): ErrorHypothesis[] {
   const { ratios } = evidence;
   const pairScores = ratios.subarray(1).map((lateRatio, index) => {
     const earlyRatio = ratios[index]!;
@@ -161,7 +174,7 @@ export function findErrorHypotheses(evidence: YearlyEvidence): ErrorHypothesis[]
     .filter(
       (yearIndex) => pairScores[yearIndex]! >= MIN_PAIR_SCORE_SHARE * pairScores[yearIndices[0]!]!,
     )
-    .flatMap((yearIndex) => examineYearPair(evidence, yearIndex))
+    .flatMap((yearIndex) => weighYearPair(evidence, yearIndex, priorOdds))
     .sort((first, second) => second.evidence - first.evidence);
 }
 

@@ -1,3 +1,4 @@
+import type { Reference } from './reference';
 import type { Master } from '../masters/master';
 import type { Coordinates } from '../region';
 
@@ -99,8 +100,11 @@ export type CrossDatingRequest = {
   location: Coordinates | null;
   /** No later end year is proposed. */
   currentYear: number;
-  /** widthsUm is a mean of several timbers. It gets no corroboration, which is fitted on single ones. */
-  isMean?: boolean;
+  /**
+   * Set when widthsUm is the chronology of several timbers: the mean of their whitened series, with
+   * unit variance. Unlike the whitened chronology, it gives thinly replicated years less weight.
+   */
+  meanSignal?: Float64Array;
 };
 
 export type CrossDatingResult = {
@@ -116,6 +120,8 @@ export type ScoredEstimate = {
   score: number;
   /** Every master that overlaps the best year, strongest support first, then the others. */
   rankedMasterIds: string[];
+  /** The references that support the best year most: a neighbourhood, and the local one. */
+  bestReferences: Reference[];
 };
 
 export type Progress = { completedCount: number; totalCount: number; masterId: string | null };

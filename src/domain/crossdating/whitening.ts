@@ -27,6 +27,9 @@ const VARIANCE_FLOOR = 0.05;
 /** No year counts for more than this many standard deviations. */
 const OUTLIER_LIMIT = 2.5;
 
+/** The mean absolute value of a standard normal variable. */
+const MEAN_MAGNITUDE = Math.sqrt(2 / Math.PI);
+
 /** A two-sided exponential moving average, normalized by the weights that fall inside the series. */
 function smoothSeries(values: Float64Array, decay: number): Float64Array {
   const count = values.length;
@@ -49,7 +52,7 @@ function smoothSeries(values: Float64Array, decay: number): Float64Array {
 }
 
 /** Zero mean and unit variance; all zeros for a constant series. */
-function standardizeValues(values: Float64Array): Float64Array {
+export function standardizeValues(values: Float64Array): Float64Array {
   const mean = computeMean(values);
   const squares = values.reduce((sum, value) => sum + (value - mean) * (value - mean), 0);
   const scale = squares < MIN_SQUARED_DEVIATION ? 0 : Math.sqrt(values.length / squares);
@@ -98,6 +101,11 @@ export function whitenSeries(values: ArrayLike<number>): Float64Array {
   const residuals = standardizeValues(removePersistence(removeTrend(values)));
   const stabilized = standardizeValues(stabilizeVariance(residuals));
   return standardizeValues(stabilized.map((value) => Math.tanh(value / OUTLIER_LIMIT)));
+}
+
+/** How far each year of a whitened series is from an average one, in either direction. */
+export function computeMagnitudes(signal: Float64Array): Float64Array {
+  return signal.map((value) => Math.abs(value) - MEAN_MAGNITUDE);
 }
 
 /** The variation over decades that whitenSeries removes, with zero mean and unit variance. */

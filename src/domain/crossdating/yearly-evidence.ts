@@ -59,6 +59,13 @@ function combineMixtures(neighborhoods: Mixture, local: Mixture | null): Float64
   });
 }
 
+/** The reference that supports endYear most in each mixture that has any. */
+export function getBestReferences({ mixtures }: YearlyEvidence, endYear: number): Reference[] {
+  return mixtures.flatMap(
+    ({ bestReferences, firstEndYear }) => bestReferences[endYear - firstEndYear] ?? [],
+  );
+}
+
 /**
  * The evidence for each end year up to request.currentYear. It is a mean over the possible origins
  * of the timber and never a product, so masters that share trees or climate do not count twice.
@@ -70,7 +77,7 @@ export function computeYearlyEvidence(
   getNeighborhood: NeighborhoodSource,
   monitor: ProgressMonitor,
 ): YearlyEvidence | null {
-  const signal = whitenSeries(request.widthsUm);
+  const signal = request.meanSignal ?? whitenSeries(request.widthsUm);
   const sample = {
     signal,
     prefixSquares: computePrefixSquares(signal),

@@ -4,10 +4,11 @@ import type { SignalMean } from './signal-mean';
 import { computeVarianceInflation } from '../crossdating/autocorrelation';
 import {
   capCorrelation,
+  computeCorrelation,
   computeProductSum,
   MIN_SQUARED_DEVIATION,
 } from '../crossdating/correlation';
-import { MIN_OVERLAP_YEARS } from '../crossdating/overlap';
+import { MIN_OVERLAP_YEARS, type Overlap } from '../crossdating/overlap';
 
 /** The standard deviation of the true Fisher z of a match around its expected value. */
 const MATCH_Z_DEVIATION = 0.14;
@@ -26,6 +27,13 @@ const OVERLAP_PRIOR_EXPONENT = 3;
 const END_YEAR_DEVIATION = 15;
 const DISTANT_END_YEAR_WEIGHT = 0.1;
 
+/** Log odds for each standard error of agreement, fitted on true positions against chance ones. */
+const MAGNITUDE_COEFFICIENT = 0.5;
+const SLOW_VARIATION_COEFFICIENT = 0.2;
+
+/** The sum of both terms that favours neither a true nor a chance position. */
+const NEUTRAL_CORROBORATION = 0.6;
+
 export type Alignment = {
   /** Added to the years of the moving series, it puts them on the scale of the reference. */
   shiftYears: number;
@@ -40,30 +48,32 @@ function sumRange(prefixSums: Float64Array, start: number, count: number): numbe
   return prefixSums[start + count]! - prefixSums[start]!;
 }
 
+function getOverlap(moving: SignalMean, reference: SignalMean, shiftYears: number): Overlap {
+  const lag = moving.startYear + shiftYears - reference.startYear;
+  const sampleStart = Math.max(0, -lag);
+  const masterStart = Math.max(0, lag);
+  const yearCount = Math.min(
+    moving.values.length - sampleStart,
+    reference.values.length - masterStart,
+  );
+  return { sampleStart, masterStart, yearCount };
+}
+
 /** Null when either mean is constant in the shared years. Whitened series have a mean of 0. */
 export function compareAtShift(
   moving: SignalMean,
   reference: SignalMean,
   shiftYears: number,
 ): Comparison | null {
-  const lag = moving.startYear + shiftYears - reference.startYear;
-  const movingStart = Math.max(0, -lag);
-  const referenceStart = Math.max(0, lag);
-  const yearCount = Math.min(
-    moving.values.length - movingStart,
-    reference.values.length - referenceStart,
-  );
+  const overlap = getOverlap(moving, reference, shiftYears);
+  const { sampleStart: movingStart, masterStart: referenceStart, yearCount } = overlap;
   if (yearCount < MIN_OVERLAP_YEARS) return null;
   const squares =
     sumRange(moving.prefixSquares, movingStart, yearCount) *
     sumRange(reference.prefixSquares, referenceStart, yearCount);
   if (squares < MIN_SQUARED_DEVIATION) return null;
 
-  const products = computeProductSum(moving.values, reference.values, {
-    sampleStart: movingStart,
-    masterStart: referenceStart,
-    yearCount,
-  });
+  const products = computeProductSum(moving.values, reference.values, overlap);
   const expectedR =
     (sumRange(moving.prefixReliability, movingStart, yearCount) / yearCount) *
     (sumRange(reference.prefixReliability, referenceStart, yearCount) / yearCount);
@@ -75,7 +85,7 @@ export function compareAtShift(
 }
 
 /** Log likelihood ratio of a true position against a chance one. */
-export function computeLogRatio(
+function computeLogRatio(
   { z, expectedZ, yearCount }: Comparison,
   varianceInflation: number,
   zExcess: number,
@@ -95,6 +105,18 @@ function computeLogPrior(overlapShare: number, endYearDifference: number): numbe
     OVERLAP_PRIOR_EXPONENT * Math.log(overlapShare) +
     Math.log(DISTANT_END_YEAR_WEIGHT + endYearWeight)
   );
+}
+
+/**
+ * Log odds from what the whitened correlation does not measure: at the true position, extreme years
+ * meet extreme years, and the slow variation agrees.
+ */
+function corroborateShift(moving: SignalMean, reference: SignalMean, shiftYears: number): number {
+  const overlap = getOverlap(moving, reference, shiftYears);
+  const magnitudeR = computeCorrelation(moving.magnitudes, reference.magnitudes, overlap) ?? 0;
+  const slowR = computeCorrelation(moving.slowVariation, reference.slowVariation, overlap) ?? 0;
+  const weightedR = MAGNITUDE_COEFFICIENT * magnitudeR + SLOW_VARIATION_COEFFICIENT * slowR;
+  return weightedR * Math.sqrt(overlap.yearCount) - NEUTRAL_CORROBORATION;
 }
 
 /**
@@ -140,5 +162,7 @@ export function findAlignment(
       bestLogWeight = logWeight;
     }
   }
-  return { shiftYears: bestShift, score: bestLogWeight - Math.log(otherWeights) };
+  if (bestLogWeight === -Infinity) return { shiftYears: 0, score: -Infinity };
+  const corroboration = corroborateShift(moving, reference, bestShift);
+  return { shiftYears: bestShift, score: bestLogWeight - Math.log(otherWeights) + corroboration };
 }

@@ -1,11 +1,19 @@
 'worklet';
 
-import { whitenSeries } from '../crossdating/whitening';
+import { computeMagnitudes, extractSlowVariation, whitenSeries } from '../crossdating/whitening';
 import type { YearSpan } from '../years';
 import type { SiteSample } from './types';
 
-/** A whitened series at a position. A sample has the weight 1. */
-export type PlacedSignal = { startYear: number; signal: Float64Array; weight: number };
+/** A whitened series at a position. */
+export type PlacedSignal = {
+  startYear: number;
+  signal: Float64Array;
+  /** This and slowVariation are aligned with signal. */
+  magnitudes: Float64Array;
+  slowVariation: Float64Array;
+  /** In trees; a sample has the weight 1. */
+  weight: number;
+};
 
 export type PlacedSample = PlacedSignal & { sample: SiteSample };
 
@@ -13,7 +21,10 @@ export type PlacedSample = PlacedSignal & { sample: SiteSample };
 export type Cluster = readonly PlacedSample[];
 
 export function createSingleton(sample: SiteSample): Cluster {
-  return [{ sample, startYear: 0, signal: whitenSeries(sample.widthsUm), weight: 1 }];
+  const signal = whitenSeries(sample.widthsUm);
+  const magnitudes = computeMagnitudes(signal);
+  const slowVariation = extractSlowVariation(sample.widthsUm);
+  return [{ sample, startYear: 0, signal, magnitudes, slowVariation, weight: 1 }];
 }
 
 export function getEndYear({ startYear, signal }: PlacedSignal): number {

@@ -49,20 +49,14 @@ function createLibrarySearch(
     location,
     currentYear,
     selectMasters,
-    estimateDate: (widthsUm, cluster) => {
+    estimateDate: (series, cluster) => {
       const selectedMasters = selectMasters(cluster);
       const estimateDate =
         selectedMasters.length === masters.length
           ? estimateWithAllMasters
           : createDateEstimator(selectedMasters);
       const scoredEstimate = estimateDate(
-        {
-          widthsUm,
-          species: cluster[0]!.sample.species,
-          location,
-          currentYear,
-          isMean: cluster.length > 1,
-        },
+        { ...series, species: cluster[0]!.sample.species, location, currentYear },
         { isCancelled, reportProgress: () => {} },
       );
       if (scoredEstimate === null) throw new Error(CANCELLATION_MESSAGE);
@@ -77,7 +71,7 @@ function dateAlone(
   search: LibrarySearch,
 ): UngroupedSample {
   const { id, widthsUm, acceptedDate } = singleton[0]!.sample;
-  const scoredEstimate = search.estimateDate(widthsUm, singleton);
+  const scoredEstimate = search.estimateDate({ widthsUm }, singleton);
   const estimate = limitConfidence(scoredEstimate, MIN_UNGROUPED_SCORE);
   const masters = getMastersById(
     search.selectMasters(singleton),

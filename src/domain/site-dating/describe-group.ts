@@ -3,7 +3,8 @@
 import { type Cluster, getEndYear, getSpan } from './cluster';
 import type { MatchedCluster } from './form-groups';
 import { resolveGroupDate } from './group-date';
-import { type LibrarySearch, placeReferenceMasters } from './library-match';
+import type { LibrarySearch } from './library-match';
+import { placeLibrarySignals } from './library-signals';
 import { proposeMemberDate } from './member-proposal';
 import { assessMembers } from './membership';
 import type { DateConflict, GroupMember, SampleProposal, SiteGroup } from './types';
@@ -11,6 +12,7 @@ import { averageTrees, standardizeTree } from '../chronology/build-chronologies'
 import { createMasterMatches } from '../crossdating/master-matches';
 import { rankMasters } from '../crossdating/master-ranking';
 import { computePositionStatistics } from '../crossdating/position-statistics';
+import { whitenSeries } from '../crossdating/whitening';
 
 const GROUP_MATCH_COUNT = 10;
 
@@ -48,7 +50,9 @@ export function describeGroup(
   search: LibrarySearch,
 ): SiteGroup {
   const span = getSpan(cluster);
-  const fits = assessMembers(cluster, placeReferenceMasters(cluster, match));
+  // Only the library signals of a reliable match may vouch for a member.
+  const isReliable = match.estimate.confidence === 'high';
+  const fits = assessMembers(cluster, isReliable ? placeLibrarySignals(cluster, match) : []);
   const anchors = cluster.flatMap((member, index) => {
     const { acceptedDate } = member.sample;
     if (acceptedDate === null) return [];
@@ -63,7 +67,9 @@ export function describeGroup(
   const rankedMasters =
     estimate.endYear === null || estimate.endYear === match.estimate.endYear
       ? match.rankedMasters
-      : rankMasters(indices, estimate.endYear, match.rankedMasters).map(({ master }) => master);
+      : rankMasters(whitenSeries(indices), estimate.endYear, match.rankedMasters).map(
+          ({ master }) => master,
+        );
   const context = {
     estimate,
     clusterEndYear: span.endYear,

@@ -1,14 +1,16 @@
 'worklet';
 
 import { type Cluster, type PlacedSignal, sharesSample } from './cluster';
-import {
-  type LibraryMatch,
-  type LibrarySearch,
-  matchCluster,
-  placeBestMasters,
-} from './library-match';
+import { type LibraryMatch, type LibrarySearch, matchCluster } from './library-match';
+import { placeLibrarySignals } from './library-signals';
 import { addFittingClusters, removeMisfits } from './membership';
 import { mergeClusters } from './merge-clusters';
+
+/**
+ * Members that were placed with the library signals of a year favour that year even if it is wrong,
+ * so a group that is reliable only with them must reach this library score.
+ */
+const MIN_CONFIRMING_SCORE = 5.5;
 
 export type MatchedCluster = { cluster: Cluster; match: LibraryMatch };
 
@@ -19,13 +21,13 @@ function hasSameMembers(first: Cluster, second: Cluster): boolean {
 /** Drops the members that do not fit, then adds the free clusters that do. Null if one is left. */
 function reviseGroup(
   { cluster, match }: MatchedCluster,
-  masters: readonly PlacedSignal[],
+  librarySignals: readonly PlacedSignal[],
   freeClusters: readonly Cluster[],
   search: LibrarySearch,
 ): MatchedCluster | null {
-  const core = removeMisfits(cluster, masters);
+  const core = removeMisfits(cluster, librarySignals);
   const misfits = cluster.filter((member) => !core.includes(member)).map((member) => [member]);
-  const revised = addFittingClusters(core, masters, [...misfits, ...freeClusters]);
+  const revised = addFittingClusters(core, librarySignals, [...misfits, ...freeClusters]);
   if (revised.length < 2) return null;
   return {
     cluster: revised,
@@ -34,7 +36,7 @@ function reviseGroup(
 }
 
 /**
- * The group as revised with the masters of its estimated year. A merely possible year may place
+ * The group as revised with the library signals of its estimated year. A merely possible year may place
  * the members only if the revised group then dates reliably; otherwise null.
  */
 function reviseWithLibrary(
@@ -44,10 +46,10 @@ function reviseWithLibrary(
 ): MatchedCluster | null {
   const { cluster, match } = candidate;
   if (match.estimate.confidence === 'none') return null;
-  const group = reviseGroup(candidate, placeBestMasters(cluster, match), freeClusters, search);
-  const isConfirmed =
-    match.estimate.confidence === 'high' || group?.match.estimate.confidence === 'high';
-  return isConfirmed ? group : null;
+  const group = reviseGroup(candidate, placeLibrarySignals(cluster, match), freeClusters, search);
+  if (match.estimate.confidence === 'high' || group === null) return group;
+  const { estimate, score } = group.match;
+  return estimate.confidence === 'high' && score >= MIN_CONFIRMING_SCORE ? group : null;
 }
 
 /**

@@ -4,20 +4,21 @@ import { buildChronologies } from '../chronology/build-chronologies';
 import type { Chronology } from '../chronology/types';
 import { computeOverlap, MIN_OVERLAP_YEARS } from '../crossdating/overlap';
 import type { PreparedMaster } from '../crossdating/prepare-master';
-import type { DateEstimate, ScoredEstimate } from '../crossdating/types';
+import type { CrossDatingRequest, DateEstimate, ScoredEstimate } from '../crossdating/types';
+import { standardizeValues } from '../crossdating/whitening';
 import type { Coordinates } from '../region';
-import { type Cluster, getSpan, type PlacedSignal } from './cluster';
+import type { Cluster } from './cluster';
+import { averageSignals } from './signal-mean';
 
-/** The best masters of a dated group join the mean that tests its members, as this many trees. */
-const REFERENCE_MASTER_COUNT = 12;
-const REFERENCE_MASTER_WEIGHT = 3;
-
-/** Each of those masters weighs this share of the one that ranks before it. */
-const REFERENCE_WEIGHT_DECAY = 0.86;
-
-/** Two or three timbers date hardly more safely than one, and a site offers many such sets. */
+/**
+ * The library scores from which a group is reliable. They are stricter than for one timber, since
+ * a chance match misdates every member, and a site offers many sets of two or three timbers.
+ */
+const MIN_GROUP_SCORE = 2.5;
+const MIN_SMALL_GROUP_SCORE = 3.5;
 const MAX_SMALL_GROUP_SIZE = 3;
-const MIN_SMALL_GROUP_SCORE = 3;
+
+type SearchedSeries = Pick<CrossDatingRequest, 'widthsUm' | 'meanSignal'>;
 
 /** The library as one genus of one site sees it. */
 export type LibrarySearch = {
@@ -25,13 +26,12 @@ export type LibrarySearch = {
   currentYear: number;
   /** The masters that contain none of the samples. */
   selectMasters: (cluster: Cluster) => PreparedMaster[];
-  estimateDate: (values: number[], cluster: Cluster) => ScoredEstimate;
+  estimateDate: (series: SearchedSeries, cluster: Cluster) => ScoredEstimate;
 };
 
-export type LibraryMatch = {
+export type LibraryMatch = Omit<ScoredEstimate, 'rankedMasterIds'> & {
   /** On the year scale of the cluster. */
   chronology: Chronology;
-  estimate: DateEstimate;
   /** Strongest support for the estimated year first. */
   rankedMasters: PreparedMaster[];
 };
@@ -67,13 +67,18 @@ function estimateChronologyDate(
   cluster: Cluster,
   search: LibrarySearch,
 ): ScoredEstimate {
-  const whole = search.estimateDate(indices, cluster);
+  const { values } = averageSignals(cluster, []);
+  const estimateRange = (start: number, end: number): ScoredEstimate => {
+    const meanSignal = standardizeValues(values.subarray(start, end));
+    return search.estimateDate({ widthsUm: indices.slice(start, end), meanSignal }, cluster);
+  };
+  const whole = estimateRange(0, indices.length);
   const { reason, endYear } = whole.estimate;
   if (endYear === null || (reason !== 'ringError' && reason !== 'competingYears')) return whole;
 
   const innerCount = sampleDepth.findIndex((depth) => depth > 1);
   const outerCount = [...sampleDepth].reverse().findIndex((depth) => depth > 1);
-  const core = search.estimateDate(indices.slice(innerCount, indices.length - outerCount), cluster);
+  const core = estimateRange(innerCount, indices.length - outerCount);
   if (core.estimate.confidence !== 'high') return whole;
   const impliedEndYear = core.estimate.endYear! + outerCount;
   return Math.abs(impliedEndYear - endYear) <= 1
@@ -94,46 +99,17 @@ export function limitConfidence(
 export function matchCluster(cluster: Cluster, search: LibrarySearch): LibraryMatch {
   const chronology = buildClusterChronology(cluster);
   const scoredEstimate = estimateChronologyDate(chronology, cluster, search);
-  const estimate =
-    cluster.length <= MAX_SMALL_GROUP_SIZE
-      ? limitConfidence(scoredEstimate, MIN_SMALL_GROUP_SCORE)
-      : scoredEstimate.estimate;
-  const rankedMasters = getMastersById(
-    search.selectMasters(cluster),
-    scoredEstimate.rankedMasterIds,
-  );
-  return { chronology, estimate, rankedMasters };
+  const { score, bestReferences, rankedMasterIds } = scoredEstimate;
+  const isSmall = cluster.length <= MAX_SMALL_GROUP_SIZE;
+  return {
+    chronology,
+    estimate: limitConfidence(scoredEstimate, isSmall ? MIN_SMALL_GROUP_SCORE : MIN_GROUP_SCORE),
+    score,
+    bestReferences,
+    rankedMasters: getMastersById(search.selectMasters(cluster), rankedMasterIds),
+  };
 }
 
 export function overlapsMaster(values: number[], master: PreparedMaster, endYear: number): boolean {
   return computeOverlap(values.length, master, endYear).yearCount >= MIN_OVERLAP_YEARS;
-}
-
-/** The best masters at the estimated year, on the year scale of the cluster; none without a year. */
-export function placeBestMasters(cluster: Cluster, match: LibraryMatch): PlacedSignal[] {
-  const { endYear } = match.estimate;
-  if (endYear === null) return [];
-  const span = getSpan(cluster);
-  const yearOffset = endYear - span.endYear;
-  const masters = match.rankedMasters
-    .slice(0, REFERENCE_MASTER_COUNT)
-    .filter((master) => overlapsMaster(match.chronology.indices, master, endYear));
-  // Enough years on each side for a sample that is as long as the cluster.
-  const margin = span.endYear - span.startYear;
-  const weights = masters.map((_, rank) => REFERENCE_WEIGHT_DECAY ** rank);
-  const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
-  return masters.map((master, rank) => {
-    const firstYear = master.firstYear - yearOffset;
-    const startYear = Math.max(firstYear, span.startYear - margin);
-    return {
-      startYear,
-      signal: master.signal.subarray(startYear - firstYear, span.endYear + margin - firstYear),
-      weight: (REFERENCE_MASTER_WEIGHT * weights[rank]!) / weightSum,
-    };
-  });
-}
-
-/** The masters that may vouch for a member: those of a reliable match only. */
-export function placeReferenceMasters(cluster: Cluster, match: LibraryMatch): PlacedSignal[] {
-  return match.estimate.confidence === 'high' ? placeBestMasters(cluster, match) : [];
 }

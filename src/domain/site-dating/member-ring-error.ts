@@ -1,72 +1,52 @@
 'worklet';
 
-import { compareAtShift, computeLogRatio } from './alignment';
 import type { SignalMean } from './signal-mean';
-import { computeVarianceInflation } from '../crossdating/autocorrelation';
-import { capCorrelation } from '../crossdating/correlation';
-import { computePrefixSums } from '../crossdating/prefix-sums';
-import type { ErrorHypothesis } from '../crossdating/ring-errors';
+import { computePrefixSquares } from '../crossdating/prefix-sums';
+import { createReference, type MatchPrior } from '../crossdating/reference';
+import { type ErrorHypothesis, examineYearPair } from '../crossdating/ring-errors';
+import { standardizeValues } from '../crossdating/whitening';
 
-/** How much likelier the series must be with one ring error, anywhere, than without. */
-const MIN_BAYES_FACTOR = 10;
-
-/** The years by which the rings before and after an error belong later than they are placed. */
-const HYPOTHESES = [
-  { kind: 'missingRing', innerShift: -1, outerShift: 0 },
-  { kind: 'missingRing', innerShift: 0, outerShift: 1 },
-  { kind: 'falseRing', innerShift: 1, outerShift: 0 },
-  { kind: 'falseRing', innerShift: 0, outerShift: -1 },
-] as const;
-
-/** Entry i sums the products of the first i rings with the reference, shiftYears later. */
-function accumulateProducts(
-  member: SignalMean,
-  reference: SignalMean,
-  shiftYears: number,
-): Float64Array {
-  const offset = member.startYear + shiftYears - reference.startYear;
-  return computePrefixSums(
-    member.values.map((value, index) => value * (reference.values[index + offset] ?? 0)),
-  );
-}
+/** A timber on the mean of the other trees of its site. */
+const MATCH_PRIOR: MatchPrior = { mean: 0.75, standardDeviation: 0.16 };
 
 /**
- * Tests whether a placed member fits the reference better with a step of one year inside it. The
- * corrected end year is on the year scale of the member.
+ * How much likelier an error must make the fit to be suspected. Far less is asked of one that
+ * moves the last ring, since overlooking it gives a wrong year.
+ */
+const MIN_SHIFTING_BAYES_FACTOR = 12;
+const MIN_OTHER_BAYES_FACTOR = 200;
+
+/**
+ * Tests whether a placed member fits the mean of the others better with a step of one year inside
+ * it. The corrected end year is on the year scale of the member.
  */
 export function detectMemberRingError(
   member: SignalMean,
-  reference: SignalMean,
+  others: SignalMean,
 ): ErrorHypothesis | null {
-  const comparison = compareAtShift(member, reference, 0);
-  if (comparison === null || comparison.z <= 0) return null;
-  const ringCount = member.values.length;
-  const varianceInflation = computeVarianceInflation(
-    member.autocorrelations,
-    reference.autocorrelations,
+  const signal = standardizeValues(member.values);
+  const sample = {
+    signal,
+    prefixSquares: computePrefixSquares(signal),
+    autocorrelations: member.autocorrelations,
+  };
+  const reference = createReference(
+    {
+      firstYear: others.startYear,
+      signal: standardizeValues(others.values),
+      autocorrelations: others.autocorrelations,
+      matchPrior: MATCH_PRIOR,
+    },
+    others.signalShares,
   );
-  const logRatio = computeLogRatio(comparison, varianceInflation, 0);
-  const rPerProduct =
-    Math.tanh(comparison.z) / accumulateProducts(member, reference, 0)[ringCount]!;
+  const { endYear } = member.sampleSpan;
+  const hypotheses = [endYear - 1, endYear]
+    .flatMap((earlyYear) => examineYearPair(sample, [reference], earlyYear))
+    .sort((first, second) => second.evidence - first.evidence);
 
-  let bestError = null;
-  let bestGain = -Infinity;
-  let bayesFactor = 0;
-  for (const { kind, innerShift, outerShift } of HYPOTHESES) {
-    const inner = accumulateProducts(member, reference, innerShift);
-    const outer = accumulateProducts(member, reference, outerShift);
-    for (let ringIndex = 1; ringIndex < ringCount - 1; ringIndex++) {
-      const products = inner[ringIndex]! + outer[ringCount]! - outer[ringIndex]!;
-      const z = Math.atanh(capCorrelation(Math.max(0, products * rPerProduct)));
-      const gain = computeLogRatio({ ...comparison, z }, varianceInflation, 0) - logRatio;
-      bayesFactor += Math.exp(gain) / (HYPOTHESES.length * (ringCount - 2));
-      if (gain > bestGain) {
-        bestGain = gain;
-        bestError = { kind, ringIndex, correctedEndYear: member.sampleSpan.endYear + outerShift };
-      }
-    }
-  }
-  return bestError && bayesFactor >= MIN_BAYES_FACTOR
-    ? { ...bestError, evidence: bayesFactor }
-    : null;
+  const suspicion = hypotheses.reduce((sum, { correctedEndYear, evidence }) => {
+    const isShifting = correctedEndYear !== endYear;
+    return sum + evidence / (isShifting ? MIN_SHIFTING_BAYES_FACTOR : MIN_OTHER_BAYES_FACTOR);
+  }, 0);
+  return suspicion >= 1 ? hypotheses[0]! : null;
 }

@@ -17,7 +17,7 @@ import type { ErrorHypothesis } from '../crossdating/ring-errors';
 
 /** Alignment scores. Below the first a sample stays out; from the second it shares a "high". */
 const MIN_MEMBER_SCORE = -0.5;
-export const MIN_RELIABLE_SCORE = 0.8;
+export const MIN_RELIABLE_SCORE = 1;
 
 /** A chance match of several samples would misdate them all, so it must score more. */
 export const MIN_MULTI_SAMPLE_SCORE = 4;
@@ -30,10 +30,10 @@ export type MemberFit = { isReliable: boolean; ringError: ErrorHypothesis | null
 /** A member, the mean of everything else, and how much better than typical the two correlate. */
 type LeaveOneOut = { own: SignalMean; others: SignalMean; zExcess: number };
 
-function leaveEachOut(cluster: Cluster, masters: readonly PlacedSignal[]): LeaveOneOut[] {
+function leaveEachOut(cluster: Cluster, librarySignals: readonly PlacedSignal[]): LeaveOneOut[] {
   return cluster.map((member) => {
     const own = averageSignals([member], []);
-    const others = averageSignals(removeMember(cluster, member), masters);
+    const others = averageSignals(removeMember(cluster, member), librarySignals);
     const comparison = compareAtShift(own, others, 0);
     return { own, others, zExcess: comparison ? comparison.z - comparison.expectedZ : 0 };
   });
@@ -65,11 +65,11 @@ function selectLargestChain(cluster: Cluster): Cluster {
   return chains.reduce((largest, chain) => (chain.length > largest.length ? chain : largest));
 }
 
-/** Removes the worst member until all fit the mean of the others and the masters, or one is left. */
-export function removeMisfits(cluster: Cluster, masters: readonly PlacedSignal[]): Cluster {
+/** Removes the worst member until all fit the mean of the others and the library, or one is left. */
+export function removeMisfits(cluster: Cluster, librarySignals: readonly PlacedSignal[]): Cluster {
   let members = cluster;
   while (members.length > 1) {
-    const scores = scoreMembers(leaveEachOut(members, masters));
+    const scores = scoreMembers(leaveEachOut(members, librarySignals));
     const lowestScore = Math.min(...scores);
     if (lowestScore >= MIN_MEMBER_SCORE) break;
     members = selectLargestChain(removeMember(members, members[scores.indexOf(lowestScore)]!));
@@ -77,14 +77,14 @@ export function removeMisfits(cluster: Cluster, masters: readonly PlacedSignal[]
   return members;
 }
 
-/** The candidates that fit the mean of the cluster and the masters, at their positions. */
+/** The candidates that fit the mean of the cluster and the library, at their positions. */
 function placeCandidates(
   cluster: Cluster,
-  masters: readonly PlacedSignal[],
+  librarySignals: readonly PlacedSignal[],
   candidates: readonly Cluster[],
 ): Cluster {
-  const reference = averageSignals(cluster, masters);
-  const zExcess = cluster.length > 1 ? estimateZExcess(leaveEachOut(cluster, masters)) : 0;
+  const reference = averageSignals(cluster, librarySignals);
+  const zExcess = cluster.length > 1 ? estimateZExcess(leaveEachOut(cluster, librarySignals)) : 0;
   return candidates.flatMap((candidate) => {
     const { shiftYears, score } = findAlignment(averageSignals(candidate, []), reference, zExcess);
     const minimumScore = candidate.length === 1 ? MIN_MEMBER_SCORE : MIN_MULTI_SAMPLE_SCORE;
@@ -95,22 +95,25 @@ function placeCandidates(
 /** Adds the candidates that fit, in rounds: each addition extends and improves the mean. */
 export function addFittingClusters(
   cluster: Cluster,
-  masters: readonly PlacedSignal[],
+  librarySignals: readonly PlacedSignal[],
   candidates: readonly Cluster[],
 ): Cluster {
   const members = [...cluster];
   const isFree = (candidate: Cluster): boolean => !sharesSample(members, candidate);
   let additions;
   do {
-    additions = placeCandidates(members, masters, candidates.filter(isFree));
+    additions = placeCandidates(members, librarySignals, candidates.filter(isFree));
     members.push(...additions);
   } while (additions.length > 0);
   return members;
 }
 
-/** The fit of each member, in order, to the mean of the other members and the masters. */
-export function assessMembers(cluster: Cluster, masters: readonly PlacedSignal[]): MemberFit[] {
-  const comparisons = leaveEachOut(cluster, masters);
+/** The fit of each member, in order, to the mean of the other members and the library. */
+export function assessMembers(
+  cluster: Cluster,
+  librarySignals: readonly PlacedSignal[],
+): MemberFit[] {
+  const comparisons = leaveEachOut(cluster, librarySignals);
   const scores = scoreMembers(comparisons);
   return comparisons.map(({ own, others }, index) => {
     const ringError = detectMemberRingError(own, others);

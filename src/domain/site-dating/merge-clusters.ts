@@ -9,7 +9,7 @@ import { averageSignals, type SignalMean } from './signal-mean';
 const IMMEDIATE_MERGE_SCORE = 8;
 
 /** The score at which a sample is averaged with others on trial, to be confirmed by the library. */
-const MIN_TRIAL_SCORE = -3.5;
+const MIN_TRIAL_SCORE = -5;
 
 type Node = { cluster: Cluster; mean: SignalMean };
 

@@ -20,7 +20,12 @@ const SHRINKAGE_TREE_COUNT = 3.5;
 export type SignalMean = {
   startYear: number;
   values: Float64Array;
-  /** The years that samples cover. Masters may extend the values on both sides. */
+  /** This and the next two arrays are aligned with values. */
+  magnitudes: Float64Array;
+  slowVariation: Float64Array;
+  /** The share of common signal in the variance of each value. */
+  signalShares: Float64Array;
+  /** The years that samples cover. Library signals may extend the values on both sides. */
   sampleSpan: YearSpan;
   /** The mean year of the samples' last rings. */
   meanEndYear: number;
@@ -31,30 +36,43 @@ export type SignalMean = {
   autocorrelations: number[];
 };
 
-export function averageSignals(cluster: Cluster, masters: readonly PlacedSignal[]): SignalMean {
-  const placements = [...cluster, ...masters];
+export function averageSignals(
+  cluster: Cluster,
+  librarySignals: readonly PlacedSignal[],
+): SignalMean {
+  const placements = [...cluster, ...librarySignals];
   const { startYear, endYear } = getSpan(placements);
   const yearCount = endYear - startYear + 1;
-  const sums = new Float64Array(yearCount);
+  const signalSums = new Float64Array(yearCount);
+  const magnitudeSums = new Float64Array(yearCount);
+  const slowVariationSums = new Float64Array(yearCount);
   const depths = new Float64Array(yearCount);
-  for (const { signal, weight, startYear: signalStartYear } of placements) {
-    const offset = signalStartYear - startYear;
+  for (const placement of placements) {
+    const { signal, magnitudes, slowVariation, weight } = placement;
+    const offset = placement.startYear - startYear;
     for (let index = 0; index < signal.length; index++) {
-      sums[offset + index]! += weight * signal[index]!;
-      depths[offset + index]! += weight;
+      const yearIndex = offset + index;
+      signalSums[yearIndex]! += weight * signal[index]!;
+      magnitudeSums[yearIndex]! += weight * magnitudes[index]!;
+      slowVariationSums[yearIndex]! += weight * slowVariation[index]!;
+      depths[yearIndex]! += weight;
     }
   }
 
-  const values = sums.map((sum, index) => sum / (depths[index]! + SHRINKAGE_TREE_COUNT));
+  const shrinkSums = (sums: Float64Array): Float64Array =>
+    sums.map((sum, index) => sum / (depths[index]! + SHRINKAGE_TREE_COUNT));
+  const values = shrinkSums(signalSums);
+  const signalShares = depths.map((depth) => computeSignalShare(depth));
   return {
     startYear,
     values,
+    magnitudes: shrinkSums(magnitudeSums),
+    slowVariation: shrinkSums(slowVariationSums),
+    signalShares,
     sampleSpan: getSpan(cluster),
     meanEndYear: computeMean(cluster.map((member) => getEndYear(member))),
     prefixSquares: computePrefixSquares(values),
-    prefixReliability: computePrefixSums(
-      depths.map((depth) => Math.sqrt(computeSignalShare(depth))),
-    ),
+    prefixReliability: computePrefixSums(signalShares.map((share) => Math.sqrt(share))),
     autocorrelations: computeAutocorrelations(values, LAG_COUNT),
   };
 }

@@ -1,5 +1,6 @@
 import { computeCorroboration } from '@/domain/crossdating/corroboration';
 import { rankMasters } from '@/domain/crossdating/master-ranking';
+import { whitenSeries } from '@/domain/crossdating/whitening';
 
 import { createMaster } from './masters';
 import { createNoise, createWidths, getClimate } from './series';
@@ -7,7 +8,8 @@ import { createNoise, createWidths, getClimate } from './series';
 const MASTERS = [1, 2, 3].map((number) => createMaster(number));
 
 function corroborate(widthsUm: number[], masters = MASTERS) {
-  return computeCorroboration(widthsUm, rankMasters(widthsUm, 1589, masters));
+  const signal = whitenSeries(widthsUm);
+  return computeCorroboration(widthsUm, signal, rankMasters(signal, 1589, masters));
 }
 
 test('gives the maximum log odds to a close match', () => {
@@ -19,9 +21,10 @@ test('gives the minimum log odds to an unrelated series', () => {
 });
 
 test('gives the minimum log odds to a constant series on a ranking of another', () => {
-  const ranking = rankMasters(createWidths(createNoise(7, 60)), 1589, MASTERS);
+  const ranking = rankMasters(whitenSeries(createWidths(createNoise(7, 60))), 1589, MASTERS);
+  const widthsUm = new Array(60).fill(1230);
 
-  expect(computeCorroboration(new Array(60).fill(1230), ranking)).toBe(-3);
+  expect(computeCorroboration(widthsUm, whitenSeries(widthsUm), ranking)).toBe(-3);
 });
 
 test('is neutral without an overlapping master', () => {

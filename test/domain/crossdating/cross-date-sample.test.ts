@@ -1,7 +1,7 @@
 import { crossDateSample } from '@/domain/crossdating/cross-date-sample';
-import { estimateDate } from '@/domain/crossdating/estimate-date';
 import type { PreparedMaster } from '@/domain/crossdating/prepare-master';
 import type { CrossDatingRequest } from '@/domain/crossdating/types';
+import { whitenSeries } from '@/domain/crossdating/whitening';
 
 import { createMaster, VIENNA } from './masters';
 import { createNoise, createWidths, getClimate } from './series';
@@ -94,17 +94,12 @@ describe('date estimate', () => {
     });
   });
 
-  test('adds corroboration to the score of a timber but not of a mean', () => {
-    const request = {
-      widthsUm: createWidths(createNoise(7, 140)),
-      species: 'oak',
-      location: null,
-      currentYear: 2026,
-    };
-    const getScore = (isMean: boolean) =>
-      estimateDate({ ...request, isMean }, MASTERS, MONITOR)!.score;
+  test('searches for the signal of a mean instead of its widths', () => {
+    const widthsUm = createWidths(createNoise(7, 140));
 
-    expect(getScore(false)).toBeLessThan(getScore(true));
+    expect(crossDate({ widthsUm, meanSignal: whitenSeries(WIDTHS_UM) }).estimate.endYear).toBe(
+      1589,
+    );
   });
 
   test('proposes no year after the current one', () => {
