@@ -12,6 +12,7 @@ import type {
   SiteDatingResult,
   UngroupedSample,
 } from './types';
+import { standardizeSeries } from '../chronology/standardize';
 import { createDateEstimator } from '../crossdating/estimate-date';
 import { createMasterMatches } from '../crossdating/master-matches';
 import type { PreparedMaster } from '../crossdating/prepare-master';
@@ -65,6 +66,11 @@ function createLibrarySearch(
   };
 }
 
+/** False for a sample that the chronology builder omits, whose years a group's mean would lack. */
+function canBeAveraged(singleton: Cluster): boolean {
+  return standardizeSeries({ firstYear: 0, values: singleton[0]!.sample.widthsUm }).length > 0;
+}
+
 function dateAlone(
   singleton: Cluster,
   isExcluded: boolean,
@@ -97,7 +103,7 @@ function dateGenus(
     excludedSampleIds.includes(singleton[0]!.sample.id);
   const singletons = samples.map((sample) => createSingleton(sample));
   const matchedClusters = formGroups(
-    singletons.filter((singleton) => !isExcluded(singleton)),
+    singletons.filter((singleton) => !isExcluded(singleton) && canBeAveraged(singleton)),
     search,
     reportStep,
   );

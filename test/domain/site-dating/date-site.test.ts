@@ -108,6 +108,13 @@ test.each([0, 1200])('leaves out a sample that is constant at %i', (width) => {
   ]);
 });
 
+test('leaves out samples whose rings are all missing or equally wide', () => {
+  const widthsUm = timbers[0]!.widthsUm.map((width) => (width < 1100 ? 0 : 1200));
+  const samples = ['a', 'b'].map((id) => buildTimber(id, 1500, { widthsUm }));
+
+  expect(dateGenus(samples).groups).toEqual([]);
+});
+
 test('dates building phases that do not overlap as separate groups', () => {
   const { groups } = dateGenus([buildTimber('d', 1800), ...timbers, buildTimber('e', 1805)]);
 
