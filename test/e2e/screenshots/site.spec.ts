@@ -74,6 +74,7 @@ test('site dating, felling dates and report', async ({ page, capture }) => {
     buildFloatingTimber('GD-06', 1700, 1790),
     buildFloatingTimber('GD-07', 1715, 1810),
     buildFloatingTimber('GD-08', 1300, 1360),
+    buildFloatingTimber('GD-09', 1380, 1450),
   ]);
   await getButton(page, 'Felling dates').click();
   await expect(getText(page, 'No dated timbers yet')).toBeVisible();
@@ -114,7 +115,7 @@ test('site dating, felling dates and report', async ({ page, capture }) => {
   await getButton(page, 'Share report').click();
   await expect(getButton(page, 'Share PDF')).toBeVisible();
   await capture('report');
-  await printReport(page, 'report-8-samples');
+  await printReport(page, 'report-9-samples');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Back').click();
@@ -168,6 +169,9 @@ test('a conflicting date and possible dates', async ({ page, capture }) => {
 
   await dateAllSamples(page);
   await capture('site-conflict');
+  await getButton(page, /^GD-02\./).click();
+  await capture('site-timber-conflict');
+  await getButton(page, 'Close').click();
   await page.getByRole('checkbox', { name: 'Accept the date of GD-01' }).click();
   await capture('site-possible');
   await getButton(page, /^Accept \d+ dates?$/).click();
