@@ -36,8 +36,8 @@ function reviseGroup(
 }
 
 /**
- * The group as revised with the library signals of its estimated year. A merely possible year may place
- * the members only if the revised group then dates reliably; otherwise null.
+ * The group as revised with the library signals of its estimated year. A merely possible year may
+ * place the members only if the revised group then confirms it; otherwise null.
  */
 function reviseWithLibrary(
   candidate: MatchedCluster,

@@ -3,6 +3,8 @@
 import { type Cluster, getSpan, type PlacedSignal } from './cluster';
 import { type LibraryMatch, overlapsMaster } from './library-match';
 import { computeMean } from '../chronology/means';
+import type { PreparedMaster } from '../crossdating/prepare-master';
+import type { Reference } from '../crossdating/reference';
 import { computeMagnitudes, extractSlowVariation } from '../crossdating/whitening';
 
 /** The best masters of a dated group join the mean that tests its members, as this many trees. */
@@ -15,7 +17,7 @@ const MASTER_WEIGHT_DECAY = 0.86;
 /** A reference joins as this many trees, times its amplitude, which rises with its reliability. */
 const REFERENCE_WEIGHT = 1.5;
 
-/** The calendar years of the library that are placed, and how much later they are than the cluster's. */
+/** Calendar years, endYear exclusive. Less yearOffset, they are on the scale of the cluster. */
 type YearWindow = { firstYear: number; endYear: number; yearOffset: number };
 
 /** The indices of a series in the window, end exclusive, and their first year in the cluster. */
@@ -27,7 +29,7 @@ function findRange(
   return { start, end: endYear - seriesFirstYear, startYear: seriesFirstYear + start - yearOffset };
 }
 
-function placeMasters(masters: LibraryMatch['rankedMasters'], years: YearWindow): PlacedSignal[] {
+function placeMasters(masters: PreparedMaster[], years: YearWindow): PlacedSignal[] {
   const weights = masters.map((_, rank) => MASTER_WEIGHT_DECAY ** rank);
   const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
   return masters.map((master, rank) => {
@@ -44,10 +46,7 @@ function placeMasters(masters: LibraryMatch['rankedMasters'], years: YearWindow)
 }
 
 /** A reference is a mean of whitened masters, so it has no slow variation. */
-function placeReferences(
-  references: LibraryMatch['bestReferences'],
-  years: YearWindow,
-): PlacedSignal[] {
+function placeReferences(references: Reference[], years: YearWindow): PlacedSignal[] {
   return references.map((reference) => {
     const { start, end, startYear } = findRange(reference.firstYear, years);
     const values = reference.signal.subarray(start, end);

@@ -65,7 +65,7 @@ function selectLargestChain(cluster: Cluster): Cluster {
   return chains.reduce((largest, chain) => (chain.length > largest.length ? chain : largest));
 }
 
-/** Removes the worst member until all fit the mean of the others and the library, or one is left. */
+/** Removes the worst member until all fit the others and the library, or one is left. */
 export function removeMisfits(cluster: Cluster, librarySignals: readonly PlacedSignal[]): Cluster {
   let members = cluster;
   while (members.length > 1) {
