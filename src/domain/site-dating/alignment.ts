@@ -8,7 +8,7 @@ import {
   computeProductSum,
   MIN_SQUARED_DEVIATION,
 } from '../crossdating/correlation';
-import { MIN_OVERLAP_YEARS, type Overlap } from '../crossdating/overlap';
+import { computeOverlap, MIN_OVERLAP_YEARS, type Overlap } from '../crossdating/overlap';
 
 /** The standard deviation of the true Fisher z of a match around its expected value. */
 const MATCH_Z_DEVIATION = 0.14;
@@ -49,14 +49,10 @@ function sumRange(prefixSums: Float64Array, start: number, count: number): numbe
 }
 
 function getOverlap(moving: SignalMean, reference: SignalMean, shiftYears: number): Overlap {
-  const lag = moving.startYear + shiftYears - reference.startYear;
-  const sampleStart = Math.max(0, -lag);
-  const masterStart = Math.max(0, lag);
-  const yearCount = Math.min(
-    moving.values.length - sampleStart,
-    reference.values.length - masterStart,
-  );
-  return { sampleStart, masterStart, yearCount };
+  const yearCount = moving.values.length;
+  const endYear = moving.startYear + shiftYears + yearCount - 1;
+  const series = { firstYear: reference.startYear, indices: reference.values };
+  return computeOverlap(yearCount, series, endYear);
 }
 
 /** Null when either mean is constant in the shared years. Whitened series have a mean of 0. */
